@@ -1,0 +1,42 @@
+"""The development entry point: `python -m dev.serve`."""
+
+import logging
+import signal
+import sys
+
+import click
+from flask import Flask
+
+from dev.application import create_app
+from dev.database import create_temporary_database
+from dev.prepare import migrate_and_seed
+from hoofnote.extensions import socketio
+
+
+def run_server(app: Flask, host: str, port: int) -> None:
+    # debug=False also overrides FLASK_DEBUG: the debugger would run code for anyone on the network.
+    socketio.run(app, host, port, debug=False, use_reloader=False, allow_unsafe_werkzeug=True)
+
+
+@click.command()
+@click.option("--port", default=8000)
+@click.option(
+    "--temporary", is_flag=True, help="For tests: a throwaway database, loopback only, no rate limits."
+)
+def serve_api(port: int, temporary: bool) -> None:
+    if not temporary:
+        run_server(create_app(), "0.0.0.0", port)
+        return
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    # Exit through the `with` block, which drops the database.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with create_temporary_database() as url:
+        app = create_app(
+            SQLALCHEMY_DATABASE_URI=url, RATELIMIT_ENABLED=False, PASSWORD_HASH_METHOD="pbkdf2:sha256:1"
+        )
+        migrate_and_seed(app)
+        run_server(app, "127.0.0.1", port)
+
+
+if __name__ == "__main__":
+    serve_api()

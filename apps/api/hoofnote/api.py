@@ -1,0 +1,57 @@
+"""flask-smorest, adapted to the contract's error shape and bearer authentication."""
+
+from typing import Any
+
+import flask_smorest
+from flask import Flask, request
+from flask.typing import ResponseReturnValue
+from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import HTTPException
+
+from hoofnote.errors import ApiError, ErrorCode
+from hoofnote.schemas.error import ErrorSchema
+
+CODE_BY_STATUS: dict[int | None, ErrorCode] = {
+    400: "malformed_request",
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "payload_too_large",
+    415: "malformed_request",
+    429: "rate_limited",
+}
+
+
+class JsonBodyParser(FlaskParser):
+    def load_json(self, req: Any, schema: Any) -> Any:
+        """Parse with the application's JSON provider, and refuse a body of another media type."""
+        return request.get_json()
+
+
+class Blueprint(flask_smorest.Blueprint):
+    ARGUMENTS_PARSER = JsonBodyParser()
+
+
+class Api(flask_smorest.Api):
+    ERROR_SCHEMA = ErrorSchema
+
+    def __init__(self, app: Flask) -> None:
+        super().__init__(app, spec_kwargs={"security": [{"bearerAuth": []}]})
+        self.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
+        app.register_error_handler(ApiError, render_error)
+
+    def handle_http_exception(self, error: HTTPException) -> ResponseReturnValue:
+        headers = [header for header in error.get_headers() if header[0] != "Content-Type"]
+        return *render_error(convert_http_exception(error)), headers
+
+
+def render_error(error: ApiError) -> tuple[dict[str, Any], int]:
+    return error.body, error.status
+
+
+def convert_http_exception(error: HTTPException) -> ApiError:
+    if error.code == 422:
+        # webargs attaches the messages to the exception, under the request location that failed.
+        (field_errors,) = vars(error)["data"]["messages"].values()
+        message = f"Invalid fields: {', '.join(field_errors)}."
+        return ApiError("validation_failed", message, fieldErrors=field_errors)
+    return ApiError(CODE_BY_STATUS.get(error.code, "internal_error"), str(error.description))

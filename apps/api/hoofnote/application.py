@@ -1,0 +1,45 @@
+"""The application factory."""
+
+from collections.abc import Mapping
+from pathlib import Path
+from typing import Any
+
+from flask import Flask
+from flask_cors import CORS
+from flask_migrate import Migrate
+from jwt import Key
+
+from hoofnote.api import Api
+from hoofnote.commands import register_commands
+from hoofnote.config import BASE_CONFIG
+from hoofnote.extensions import db, jwt, limiter, socketio
+from hoofnote.json_provider import OrjsonProvider
+from hoofnote.routes import register_routes
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+
+def create_app(config: Mapping[str, Any]) -> Flask:
+    app = Flask("hoofnote", static_folder=None)
+    app.config.from_mapping({**BASE_CONFIG, **config})
+    app.config["JWT_SECRET_KEY"] = Key.load(app.config["SECRET_KEY"], "HS256")
+    app.json = OrjsonProvider(app)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    jwt.init_app(app)
+    limiter.init_app(app)
+    if app.config["CORS_ORIGINS"]:
+        CORS(app, max_age=600)
+    socketio.init_app(
+        app,
+        async_mode=app.config["SOCKETIO_ASYNC_MODE"],
+        message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
+        transports=["websocket"],  # type: ignore[call-arg]
+        # A socket authenticates with a token, never a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+    )
+
+    register_routes(Api(app))
+    register_commands(app)
+    return app

@@ -1,0 +1,14 @@
+"""Flask extension instances, bound to an application in `create_app`."""
+
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_socketio import SocketIO
+from flask_sqlalchemy import SQLAlchemy
+
+from hoofnote.models.base import Base
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+jwt = JWTManager()
+limiter = Limiter(get_remote_address)
+socketio = SocketIO()

@@ -1,0 +1,28 @@
+from typing import Any
+
+from flask_jwt_extended import jwt_required
+
+from hoofnote.api import Blueprint
+from hoofnote.models.user import User
+from hoofnote.routes.authentication import get_caller
+from hoofnote.schemas.account import SettingsSchema, UserSchema
+from hoofnote.services import accounts
+
+blueprint = Blueprint("account", __name__, url_prefix="/account")
+
+
+@blueprint.get("")
+@jwt_required()
+@blueprint.response(200, UserSchema)
+def get_account() -> User:
+    """Read the user, the plan and the settings."""
+    return get_caller().user
+
+
+@blueprint.patch("")
+@jwt_required()
+@blueprint.arguments(SettingsSchema)
+@blueprint.response(200, UserSchema)
+def update_settings(settings: dict[str, Any]) -> User:
+    """Change the given settings and keep the others."""
+    return accounts.update_settings(get_caller().user, settings)

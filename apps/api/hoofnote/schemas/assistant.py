@@ -1,0 +1,7 @@
+from marshmallow import fields
+
+from hoofnote.schemas.base import ResponseSchema
+
+
+class AssistantUsageSchema(ResponseSchema):
+    remaining = fields.Integer()

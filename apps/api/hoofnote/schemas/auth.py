@@ -1,0 +1,21 @@
+from marshmallow import fields
+
+from hoofnote.schemas.account import LocaleSettingsSchema, UserSchema
+from hoofnote.schemas.base import ResponseSchema, Schema
+from hoofnote.schemas.fields import Email, Password
+
+
+class SignUpSchema(LocaleSettingsSchema):
+    email = Email(required=True)
+    password = Password()
+
+
+class LoginSchema(Schema):
+    email = Email(required=True)
+    password = Password(min_length=1)
+
+
+class SessionSchema(ResponseSchema):
+    token = fields.String()
+    user = fields.Nested(UserSchema)
+    server_time = fields.AwareDateTime()
