@@ -1,4 +1,4 @@
-import vaccines from '../content/vaccines.json';
+import vaccines from '../../../apps/api/hoofnote/guides/content/vaccines.json';
 
 export interface Vaccine {
   /** Stored on health events, so a released name never changes. */
