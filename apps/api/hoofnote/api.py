@@ -3,12 +3,13 @@
 from typing import Any
 
 import flask_smorest
-from flask import Flask, request
+from flask import Flask, current_app, request
 from flask.typing import ResponseReturnValue
+from sqlalchemy import exc
 from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import HTTPException
 
-from hoofnote.errors import ApiError, ErrorCode
+from hoofnote.errors import ApiError, ErrorCode, ServiceUnavailableError
 from hoofnote.schemas.error import ErrorSchema
 
 CODE_BY_STATUS: dict[int | None, ErrorCode] = {
@@ -38,6 +39,8 @@ class Api(flask_smorest.Api):
         super().__init__(app, spec_kwargs={"security": [{"bearerAuth": []}]})
         self.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
         app.register_error_handler(ApiError, render_error)
+        for error_type in (ServiceUnavailableError, exc.OperationalError, exc.TimeoutError):
+            app.register_error_handler(error_type, report_outage)
 
     def handle_http_exception(self, error: HTTPException) -> ResponseReturnValue:
         headers = [header for header in error.get_headers() if header[0] != "Content-Type"]
@@ -46,6 +49,12 @@ class Api(flask_smorest.Api):
 
 def render_error(error: ApiError) -> tuple[dict[str, Any], int]:
     return error.body, error.status
+
+
+def report_outage(error: Exception) -> tuple[dict[str, Any], int]:
+    message = error.message if isinstance(error, ServiceUnavailableError) else "The database is unavailable."
+    current_app.logger.error("%s %r", message, error.__cause__ or error)
+    return render_error(ApiError("service_unavailable", message))
 
 
 def convert_http_exception(error: HTTPException) -> ApiError:

@@ -6,9 +6,12 @@ from typing import Any
 
 from flask import Flask
 from flask_cors import CORS
+from flask_mail import Mail
 from flask_migrate import Migrate
 from jwt import Key
+from werkzeug.middleware.proxy_fix import ProxyFix
 
+from hoofnote.adapters.external_services import ExternalServices
 from hoofnote.api import Api
 from hoofnote.commands import register_commands
 from hoofnote.config import BASE_CONFIG
@@ -19,14 +22,16 @@ from hoofnote.routes import register_routes
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 
-def create_app(config: Mapping[str, Any]) -> Flask:
+def create_app(config: Mapping[str, Any], external_services: ExternalServices) -> Flask:
     app = Flask("hoofnote", static_folder=None)
     app.config.from_mapping({**BASE_CONFIG, **config})
     app.config["JWT_SECRET_KEY"] = Key.load(app.config["SECRET_KEY"], "HS256")
     app.json = OrjsonProvider(app)
+    app.extensions["external_services"] = external_services
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Mail(app)
     jwt.init_app(app)
     limiter.init_app(app)
     if app.config["CORS_ORIGINS"]:
@@ -39,6 +44,8 @@ def create_app(config: Mapping[str, Any]) -> Flask:
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
+    if hop_count := app.config["TRUSTED_PROXY_COUNT"]:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=hop_count)  # type: ignore[method-assign]
 
     register_routes(Api(app))
     register_commands(app)

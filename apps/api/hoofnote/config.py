@@ -9,7 +9,21 @@ from sqlalchemy import URL, make_url
 SESSION_LIFETIME = timedelta(days=90)
 MAX_JSON_BYTES = 256 * 1024
 MIN_SECRET_LENGTH = 32
-REQUIRED_VARIABLES = ("SECRET_KEY", "DATABASE_URL", "REDIS_URL")
+REQUIRED_VARIABLES = (
+    "SECRET_KEY",
+    "DATABASE_URL",
+    "REDIS_URL",
+    "S3_ENDPOINT_URL",
+    "S3_BUCKET",
+    "S3_ACCESS_KEY_ID",
+    "S3_SECRET_ACCESS_KEY",
+    "MAIL_SERVER",
+    "MAIL_DEFAULT_SENDER",
+)
+ASSISTANT_VARIABLES = ("ASSISTANT_MODEL_URL", "ASSISTANT_MODEL_NAME", "ASSISTANT_MODEL_API_KEY")
+MAIL_PORT_BY_SECURITY = {"starttls": 587, "tls": 465, "none": 25}
+# In seconds. They bound what an unresponsive Redis adds to a request.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 
 BASE_CONFIG: dict[str, Any] = {
     "API_TITLE": "Hoofnote API",
@@ -28,9 +42,10 @@ BASE_CONFIG: dict[str, Any] = {
     "SOCKETIO_ASYNC_MODE": "threading",
     "SOCKETIO_MESSAGE_QUEUE": None,
     "CORS_ORIGINS": [],
-    "ASSISTANT_MODEL_URL": None,
-    "ASSISTANT_MODEL_NAME": None,
-    "ASSISTANT_MODEL_API_KEY": None,
+    "TRUSTED_PROXY_COUNT": 0,
+    "APP_REDIRECT_URI_PATTERN": r"hoofnote://[\w/.-]*",
+    "FILE_QUOTA_COUNT": 500,
+    "FILE_QUOTA_BYTES": 200 * 1024 * 1024,
 }
 
 
@@ -43,6 +58,32 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def read_integer(environment: Mapping[str, str], name: str, default: int) -> int:
+    text = environment.get(name) or str(default)
+    if not text.isdecimal():
+        raise ConfigurationError(f"{name} must be a non-negative integer, not {text!r}.")
+    return int(text)
+
+
+def load_assistant_config(environment: Mapping[str, str]) -> dict[str, str | None]:
+    return {name: environment.get(name) or None for name in ASSISTANT_VARIABLES}
+
+
+def load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    security = environment.get("MAIL_SECURITY") or "starttls"
+    if security not in MAIL_PORT_BY_SECURITY:
+        raise ConfigurationError(f"MAIL_SECURITY must be one of: {', '.join(MAIL_PORT_BY_SECURITY)}.")
+    return {
+        "MAIL_SERVER": environment["MAIL_SERVER"],
+        "MAIL_PORT": read_integer(environment, "MAIL_PORT", MAIL_PORT_BY_SECURITY[security]),
+        "MAIL_USE_TLS": security == "starttls",
+        "MAIL_USE_SSL": security == "tls",
+        "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD", ""),
+        "MAIL_DEFAULT_SENDER": environment["MAIL_DEFAULT_SENDER"],
+    }
+
+
 def load_production_config(environment: Mapping[str, str]) -> dict[str, Any]:
     missing_names = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
     if missing_names:
@@ -52,11 +93,13 @@ def load_production_config(environment: Mapping[str, str]) -> dict[str, Any]:
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
         "SQLALCHEMY_DATABASE_URI": parse_database_url(environment["DATABASE_URL"]),
+        "REDIS_URL": environment["REDIS_URL"],
         "RATELIMIT_STORAGE_URI": environment["REDIS_URL"],
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUTS,
         "SOCKETIO_ASYNC_MODE": "gevent",
         "SOCKETIO_MESSAGE_QUEUE": environment["REDIS_URL"],
         "CORS_ORIGINS": environment.get("CORS_ORIGINS", "").replace(",", " ").split(),
-        "ASSISTANT_MODEL_URL": environment.get("ASSISTANT_MODEL_URL"),
-        "ASSISTANT_MODEL_NAME": environment.get("ASSISTANT_MODEL_NAME"),
-        "ASSISTANT_MODEL_API_KEY": environment.get("ASSISTANT_MODEL_API_KEY"),
+        "TRUSTED_PROXY_COUNT": read_integer(environment, "TRUSTED_PROXY_COUNT", 0),
+        **load_mail_config(environment),
+        **load_assistant_config(environment),
     }

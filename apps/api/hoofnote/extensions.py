@@ -12,3 +12,8 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 jwt = JWTManager()
 limiter = Limiter(get_remote_address)
 socketio = SocketIO()
+
+
+def release_connection() -> None:
+    """End the transaction before slow I/O, so that its connection returns to the pool meanwhile."""
+    db.session.commit()

@@ -1,11 +1,11 @@
-"""The production entry point."""
+"""The production entry point of the API."""
 
 import os
 
-from hoofnote.application import create_app
-from hoofnote.config import ConfigurationError, load_production_config
+from hoofnote.config import ConfigurationError
+from hoofnote.production import create_production_app
 
 try:
-    app = create_app(load_production_config(os.environ))
+    app = create_production_app(os.environ)
 except ConfigurationError as error:
     raise SystemExit(str(error)) from None

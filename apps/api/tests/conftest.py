@@ -1,10 +1,14 @@
+from dataclasses import replace
+
 import pytest
 from flask_migrate import upgrade
 from sqlalchemy import delete
 
 from dev.application import create_app
 from dev.database import create_temporary_database
+from dev.stand_ins import DirectoryFileStorage
 from hoofnote.extensions import db, limiter
+from hoofnote.models.files import FileRemoval
 from hoofnote.models.user import User
 from tests.accounts import sign_up
 
@@ -16,8 +20,9 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def app(database_url):
+def app(database_url, tmp_path_factory):
     app = create_app(
+        tmp_path_factory.mktemp("storage"),
         SQLALCHEMY_DATABASE_URI=database_url,
         PASSWORD_HASH_METHOD="pbkdf2:sha256:1",
         CORS_ORIGINS=["https://preview.example.com"],
@@ -34,8 +39,20 @@ def client(app):
     yield app.test_client()
     with app.app_context():
         db.session.execute(delete(User))
+        db.session.execute(delete(FileRemoval))
         db.session.commit()
         limiter.reset()
+
+
+@pytest.fixture
+def external_services(app, client, monkeypatch, tmp_path):
+    """The application's stand-ins, with empty storage and mail. A test may replace any of them."""
+    external_services = replace(
+        app.extensions["external_services"], file_storage=DirectoryFileStorage(tmp_path)
+    )
+    external_services.mailer.messages.clear()
+    monkeypatch.setitem(app.extensions, "external_services", external_services)
+    return external_services
 
 
 @pytest.fixture

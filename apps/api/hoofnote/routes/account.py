@@ -6,7 +6,7 @@ from hoofnote.api import Blueprint
 from hoofnote.models.user import User
 from hoofnote.routes.authentication import get_caller
 from hoofnote.schemas.account import SettingsSchema, UserSchema
-from hoofnote.services import accounts
+from hoofnote.services import account_deletion, accounts
 
 blueprint = Blueprint("account", __name__, url_prefix="/account")
 
@@ -26,3 +26,11 @@ def get_account() -> User:
 def update_settings(settings: dict[str, Any]) -> User:
     """Change the given settings and keep the others."""
     return accounts.update_settings(get_caller().user, settings)
+
+
+@blueprint.delete("")
+@jwt_required()
+@blueprint.response(204)
+def delete_account() -> None:
+    """Delete the user with all records, sessions, identities and files."""
+    account_deletion.delete_account(get_caller().user.id)

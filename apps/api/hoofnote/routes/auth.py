@@ -1,22 +1,16 @@
 from typing import Any
 
-from flask import request
 from flask_jwt_extended import jwt_required
 
 from hoofnote.api import Blueprint
 from hoofnote.extensions import limiter
 from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.rate_limit_keys import get_address_and_email_key
 from hoofnote.schemas.auth import LoginSchema, SessionSchema, SignUpSchema
 from hoofnote.services import accounts, sessions
 from hoofnote.services.sessions import IssuedToken
 
 blueprint = Blueprint("auth", __name__, url_prefix="/auth")
-
-
-def build_email_rate_key() -> str:
-    body = request.get_json(silent=True)
-    email = body.get("email") if isinstance(body, dict) else None
-    return f"{request.remote_addr}:{email.strip().lower()[:254] if isinstance(email, str) else ''}"
 
 
 @blueprint.post("/signup")
@@ -32,7 +26,7 @@ def sign_up(body: dict[str, Any]) -> IssuedToken:
 @blueprint.post("/login")
 @limiter.limit(
     "10 per 15 minutes",
-    key_func=build_email_rate_key,
+    key_func=get_address_and_email_key,
     deduct_when=lambda response: response.status_code == 401,
 )
 @blueprint.doc(security=[])

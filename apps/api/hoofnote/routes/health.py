@@ -1,4 +1,5 @@
 from hoofnote.api import Blueprint
+from hoofnote.schemas.base import EmptySchema
 from hoofnote.services.sync_epoch import get_epoch
 
 blueprint = Blueprint("health", __name__)
@@ -6,8 +7,8 @@ blueprint = Blueprint("health", __name__)
 
 @blueprint.get("/healthz")
 @blueprint.doc(security=[])
-@blueprint.response(200, {"type": "object"})
+@blueprint.response(200, EmptySchema)
 def check_health() -> dict[str, str]:
     """Answer 200 when the migrated database answers."""
     get_epoch()
-    return {"status": "ok"}
+    return {}

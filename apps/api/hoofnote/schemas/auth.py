@@ -2,7 +2,7 @@ from marshmallow import fields
 
 from hoofnote.schemas.account import LocaleSettingsSchema, UserSchema
 from hoofnote.schemas.base import ResponseSchema, Schema
-from hoofnote.schemas.fields import Email, Password
+from hoofnote.schemas.fields import Email, MailedCode, Password
 
 
 class SignUpSchema(LocaleSettingsSchema):
@@ -19,3 +19,17 @@ class SessionSchema(ResponseSchema):
     token = fields.String()
     user = fields.Nested(UserSchema)
     server_time = fields.AwareDateTime()
+
+
+class PasswordChangeSchema(Schema):
+    current_password = Password(min_length=1)
+    new_password = Password()
+
+
+class ResetRequestSchema(Schema):
+    email = Email(required=True)
+
+
+class ResetConfirmationSchema(ResetRequestSchema):
+    code = MailedCode(40, required=True, metadata={"description": "The 8 digits from the mail."})
+    new_password = Password()

@@ -25,3 +25,7 @@ class ResponseSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+
+class EmptySchema(Schema):
+    """A response whose status says everything."""

@@ -1,5 +1,6 @@
 """Fields that refuse every value PostgreSQL or the app could not store."""
 
+import re
 from datetime import UTC, date, datetime
 from typing import Any
 from zoneinfo import available_timezones
@@ -46,6 +47,13 @@ class Email(Text):
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
         return super()._deserialize(value, attr, data, **kwargs).lower()
+
+
+class MailedCode(Text):
+    """A code without the spaces and hyphens that people type between its digits."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
+        return re.sub(r"[\s-]", "", super()._deserialize(value, attr, data, **kwargs))
 
 
 class Password(fields.String):

@@ -1,6 +1,6 @@
 """Record schemas. An input schema validates a PUT body; its subclass documents the stored record."""
 
-from marshmallow import ValidationError, fields
+from marshmallow import ValidationError, fields, validate
 
 from hoofnote.schemas.base import ResponseSchema, Schema
 from hoofnote.schemas.fields import (
@@ -19,6 +19,10 @@ MAX_LABEL_LENGTH = 100
 MAX_NOTES_LENGTH = 10_000
 WEIGHT_RANGE_KG = (50, 1500)
 EVENT_TYPES = ("farrier", "vet", "vaccination", "deworming", "dental", "bodywork", "injury", "weight")
+
+validate_file_path = validate.Regexp(
+    "^/files/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$", error="Must be /files/<id>, in lower case."
+)
 
 
 def validate_hands_notation(height: float) -> None:
@@ -41,7 +45,7 @@ class HorseInputSchema(RecordInputSchema):
     ownership = Text(MAX_NOTES_LENGTH, allow_none=True)
     feed = Text(MAX_NOTES_LENGTH, allow_none=True)
     tack = Text(MAX_NOTES_LENGTH, allow_none=True)
-    photo_uri = Text(MAX_LABEL_LENGTH, allow_none=True, metadata={"description": "A path: `/files/<id>`."})
+    photo_uri = Text(MAX_LABEL_LENGTH, allow_none=True, validate=[validate_file_path])
     sex = Choice("mare", "gelding", "stallion", allow_none=True)
     registered_name = Text(MAX_LABEL_LENGTH, allow_none=True)
     microchip = Text(MAX_LABEL_LENGTH, allow_none=True)

@@ -9,7 +9,7 @@ from werkzeug.security import check_password_hash, generate_password_hash
 from hoofnote.errors import ApiError
 from hoofnote.extensions import db
 from hoofnote.models.user import User
-from hoofnote.services.revisions import commit_revision, reserve_revisions
+from hoofnote.services.revisions import edit_user
 
 
 def hash_password(password: str) -> str:
@@ -20,8 +20,8 @@ def find_user(email: str) -> User | None:
     return db.session.scalar(select(User).filter_by(email=email))
 
 
-def create_user(email: str, password: str, **settings: Any) -> User:
-    user = User(email=email, password_hash=hash_password(password), **settings)
+def create_user(email: str, password: str | None, **settings: Any) -> User:
+    user = User(email=email, password_hash=hash_password(password) if password else None, **settings)
     db.session.add(user)
     try:
         db.session.flush()
@@ -41,9 +41,7 @@ def authenticate_user(email: str, password: str) -> User:
 
 
 def update_settings(user: User, settings: Mapping[str, Any]) -> User:
-    revision = reserve_revisions(user.id)
-    db.session.refresh(user)
-    for name, value in settings.items():
-        setattr(user, name, value)
-    commit_revision(user.id, revision)
+    with edit_user(user):
+        for name, value in settings.items():
+            setattr(user, name, value)
     return user

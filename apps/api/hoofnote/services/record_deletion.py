@@ -8,6 +8,8 @@ from sqlalchemy import delete, insert, select
 
 from hoofnote.extensions import db
 from hoofnote.models.records import Tombstone
+from hoofnote.services.file_removal import request_purge
+from hoofnote.services.horse_photos import get_photo_uri, release_photo
 from hoofnote.services.record_types import HEALTH_EVENTS, HORSES, RIDES, RecordType
 from hoofnote.services.revisions import commit_revision, reserve_revisions
 
@@ -42,8 +44,12 @@ def delete_record(user_id: UUID, record_type: RecordType, record_id: UUID) -> No
     if db.session.get(Tombstone, (user_id, record_type.table.name, record_id)):
         return
     children = list_children(user_id, record_id) if record_type is HORSES else []
+    photo_uri = get_photo_uri(user_id, record_id) if record_type is HORSES else None
     last_revision = reserve_revisions(user_id, len(children))
     # Children take the earlier revisions, so that no sync page leaves one without its horse.
     insert_tombstones(user_id, [*children, (record_type, record_id)], first_revision)
     db.session.execute(delete(record_type.table).filter_by(user_id=user_id, id=record_id))
+    is_purge_due = release_photo(user_id, photo_uri)
     commit_revision(user_id, last_revision)
+    if is_purge_due:
+        request_purge()

@@ -8,6 +8,8 @@ from sqlalchemy import Executable
 from hoofnote.errors import ApiError
 from hoofnote.extensions import db
 from hoofnote.models.user import User
+from hoofnote.services.file_removal import request_purge
+from hoofnote.services.horse_photos import get_photo_uri, is_photo_removed, release_photo
 from hoofnote.services.plans import require_free_slot
 from hoofnote.services.record_deletion import build_tombstone_body, insert_tombstones
 from hoofnote.services.record_timestamps import check_timestamps
@@ -17,6 +19,16 @@ from hoofnote.services.revisions import commit_revision, reserve_revisions
 
 def fetch_record(statement: Executable, parameters: dict[str, Any]) -> dict[str, Any]:
     return dict(db.session.connection().execute(statement, parameters).mappings().one())
+
+
+def select_changes(user_id: UUID, values: dict[str, Any], is_parent_deleted: bool) -> dict[str, Any]:
+    """An edit made offline may name a horse or a photo that is gone; the stored reference then stays."""
+    ignored_names = {"created_at"}
+    if is_parent_deleted:
+        ignored_names.add("horse_id")
+    if is_photo_removed(user_id, values.get("photo_uri")):
+        ignored_names.add("photo_uri")
+    return {name: value for name, value in values.items() if name not in ignored_names}
 
 
 def put_record(
@@ -39,6 +51,7 @@ def put_record(
     if not state["parent_exists"] and not state["is_parent_deleted"]:
         raise ApiError("parent_missing", f"No horse has horseId {values['horse_id']}.")
 
+    previous_photo_uri = get_photo_uri(user.id, record_id) if "photo_uri" in values else None
     if is_new and state["is_parent_deleted"]:
         insert_tombstones(user.id, [(record_type, record_id)], revision)
         record = build_tombstone_body(record_id)
@@ -47,8 +60,10 @@ def put_record(
         row = {**values, "user_id": user.id, "id": record_id, "revision": revision}
         record = fetch_record(record_type.insert_one, row)
     else:
-        ignored_names = ("created_at", "horse_id") if state["is_parent_deleted"] else ("created_at",)
-        changes = {name: value for name, value in values.items() if name not in ignored_names}
+        changes = select_changes(user.id, values, state["is_parent_deleted"])
         record = fetch_record(record_type.update_one, {**target, **changes, "revision": revision})
+    is_purge_due = release_photo(user.id, previous_photo_uri)
     commit_revision(user.id, revision)
+    if is_purge_due:
+        request_purge()
     return record

@@ -1,5 +1,7 @@
 """Each user's revision counter, which orders their writes and drives the sync cursor."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
@@ -28,7 +30,20 @@ def reserve_revisions(user_id: UUID, revision_count: int = 1) -> int:
     return int(revision)
 
 
+def lock_user(user_id: UUID) -> None:
+    reserve_revisions(user_id, 0)
+
+
 def commit_revision(user_id: UUID, revision: int) -> None:
     """Commit the transaction, then tell the user's devices to pull."""
     db.session.commit()
     socketio.emit("revision", {"revision": revision}, to=str(user_id))
+
+
+@contextmanager
+def edit_user(user: User) -> Iterator[None]:
+    """Lock and reload `user`, then commit the block's changes as one revision."""
+    revision = reserve_revisions(user.id)
+    db.session.refresh(user)
+    yield
+    commit_revision(user.id, revision)

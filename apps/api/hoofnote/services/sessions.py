@@ -64,6 +64,11 @@ def revoke_session(session_id: UUID) -> None:
     db.session.commit()
 
 
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(UserSession).where(UserSession.expires_at <= func.now()))
+    db.session.commit()
+
+
 def load_caller(claims: Mapping[str, Any]) -> Caller:
     """Resolve the verified `claims` of a token, or raise the 401 that tells the app what to keep."""
     session_id = UUID(claims["sid"])

@@ -179,24 +179,72 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rides_user_id_horse_id"), "rides", ["user_id", "horse_id"], unique=False)
     op.create_index(op.f("ix_rides_user_id_revision"), "rides", ["user_id", "revision"], unique=True)
+    op.create_table(
+        "files",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_files_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_files")),
+    )
+    op.create_table(
+        "file_removals",
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_file_removals")),
+    )
+    op.create_table(
+        "platform_identities",
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_platform_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("issuer", "subject", name=op.f("pk_platform_identities")),
+    )
+    op.create_index(op.f("ix_platform_identities_user_id"), "platform_identities", ["user_id"], unique=False)
+    op.create_table(
+        "reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reset_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_reset_codes")),
+    )
+    op.create_table(
+        "receipts",
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_receipts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("pk_receipts")),
+    )
+    op.create_index(op.f("ix_receipts_user_id"), "receipts", ["user_id"], unique=False)
 
     op.execute("INSERT INTO sync_epoch VALUES (gen_random_uuid())")
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_rides_user_id_revision"), table_name="rides")
-    op.drop_index(op.f("ix_rides_user_id_horse_id"), table_name="rides")
+    op.drop_table("receipts")
+    op.drop_table("reset_codes")
+    op.drop_table("platform_identities")
+    op.drop_table("file_removals")
+    op.drop_table("files")
     op.drop_table("rides")
-    op.drop_index(op.f("ix_health_events_user_id_revision"), table_name="health_events")
-    op.drop_index(op.f("ix_health_events_user_id_horse_id"), table_name="health_events")
     op.drop_table("health_events")
-    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
-    op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
-    op.drop_index(op.f("ix_providers_user_id_revision"), table_name="providers")
     op.drop_table("providers")
-    op.drop_index(op.f("ix_horses_user_id_revision"), table_name="horses")
     op.drop_table("horses")
     op.drop_table("assistant_usage")
     op.drop_table("users")

@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <title>Returning to Hoofnote</title>
+  </head>
+  <body onload="document.forms[0].submit()">
+    <form method="post" action="{{ callback_url }}">
+      {% for name, value in fields.items() %}
+      <input type="hidden" name="{{ name }}" value="{{ value }}" />
+      {% endfor %}
+    </form>
+  </body>
+</html>
