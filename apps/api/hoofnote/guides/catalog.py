@@ -39,6 +39,21 @@ class Section:
     def is_emergency(self) -> bool:
         return bool(self.do_now)
 
+    @property
+    def details(self) -> list[str]:
+        """Everything after `body`, as sentences."""
+        lines = [
+            *(f"{label}: {value}" for label, value in self.rows),
+            *self.points,
+            *self.do_now,
+            *self.avoid,
+        ]
+        return [line if line.endswith(".") else f"{line}." for line in lines]
+
+    @property
+    def text(self) -> str:
+        return " ".join([f"{self.heading}:", self.body, *self.details])
+
 
 @cache
 def load_guide(guide_id: str, units: str) -> Any:

@@ -1,12 +1,27 @@
+from typing import Any
+
 from flask_jwt_extended import jwt_required
 
 from hoofnote.api import Blueprint
 from hoofnote.routes.authentication import get_caller
-from hoofnote.schemas.assistant import AssistantUsageSchema
+from hoofnote.schemas.assistant import AssistantAnswerSchema, AssistantQuestionSchema, AssistantUsageSchema
+from hoofnote.services.assistant import Reply, answer_message
 from hoofnote.services.assistant_usage import count_remaining_requests
 from hoofnote.services.plans import require_pro
 
 blueprint = Blueprint("assistant", __name__, url_prefix="/assistant")
+
+
+@blueprint.post("")
+@jwt_required()
+@blueprint.arguments(AssistantQuestionSchema)
+@blueprint.response(200, AssistantAnswerSchema)
+def ask_assistant(body: dict[str, Any]) -> Reply:
+    """Answer a question.
+
+    Past the daily limit, a message that describes an emergency is still answered, with `remaining` 0.
+    """
+    return answer_message(get_caller().user, **body)
 
 
 @blueprint.get("/usage")

@@ -1,8 +1,13 @@
 """The assistant's daily allowance."""
 
-from datetime import datetime
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select, update
+
+from hoofnote.errors import ApiError
 from hoofnote.extensions import db
 from hoofnote.models.assistant_usage import AssistantUsage
 from hoofnote.models.user import User
@@ -10,6 +15,61 @@ from hoofnote.models.user import User
 DAILY_LIMIT = 30
 
 
+@dataclass(frozen=True)
+class Reservation:
+    day: date
+    remaining_count: int
+
+
+def get_local_date(time_zone: str) -> date:
+    return datetime.now(ZoneInfo(time_zone)).date()
+
+
+def find_current_usage(user_id: UUID, time_zone: str) -> AssistantUsage | None:
+    """Return the newest usage, unless its day has ended both in its own zone and in `time_zone`."""
+    usage = db.session.scalar(
+        select(AssistantUsage)
+        .filter_by(user_id=user_id)
+        .order_by(AssistantUsage.day.desc())
+        .limit(1)
+        .execution_options(populate_existing=True)
+    )
+    if usage is None or usage.day < min(get_local_date(usage.time_zone), get_local_date(time_zone)):
+        return None
+    return usage
+
+
 def count_remaining_requests(user: User) -> int:
-    usage = db.session.get(AssistantUsage, (user.id, datetime.now(ZoneInfo(user.time_zone)).date()))
+    usage = find_current_usage(user.id, user.time_zone)
     return DAILY_LIMIT - (usage.count if usage else 0)
+
+
+def reserve_request(user_id: UUID) -> Reservation | None:
+    """Count one request and commit. At the limit, count nothing and return None.
+
+    The user's row is locked only until this commit, which also returns the connection to the pool.
+    """
+    time_zone = db.session.scalar(
+        select(User.time_zone).filter_by(id=user_id).with_for_update(key_share=True)
+    )
+    if time_zone is None:
+        raise ApiError("account_deleted", "The token's user no longer exists.")
+    usage = find_current_usage(user_id, time_zone)
+    if usage is None:
+        usage = AssistantUsage(user_id=user_id, day=get_local_date(time_zone), time_zone=time_zone, count=0)
+        db.session.add(usage)
+    is_allowed = usage.count < DAILY_LIMIT
+    if is_allowed:
+        usage.count += 1
+    db.session.commit()
+    return Reservation(usage.day, DAILY_LIMIT - usage.count) if is_allowed else None
+
+
+def refund_request(user_id: UUID, day: date) -> None:
+    """Undo one `reserve_request` of `day`, which may no longer be the current day."""
+    # The lock orders this update with the read and the write of a concurrent reservation.
+    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    db.session.execute(
+        update(AssistantUsage).filter_by(user_id=user_id, day=day).values(count=AssistantUsage.count - 1)
+    )
+    db.session.commit()

@@ -1,0 +1,1 @@
+"""Language rules of the assistant. Nothing here reads the database or the network."""
