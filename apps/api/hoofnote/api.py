@@ -10,6 +10,7 @@ from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import HTTPException
 
 from hoofnote.errors import ApiError, ErrorCode, ServiceUnavailableError
+from hoofnote.request_log import describe_exception
 from hoofnote.schemas.error import ErrorSchema
 
 CODE_BY_STATUS: dict[int | None, ErrorCode] = {
@@ -53,7 +54,7 @@ def render_error(error: ApiError) -> tuple[dict[str, Any], int]:
 
 def report_outage(error: Exception) -> tuple[dict[str, Any], int]:
     message = error.message if isinstance(error, ServiceUnavailableError) else "The database is unavailable."
-    current_app.logger.error("%s %r", message, error.__cause__ or error)
+    current_app.logger.error("%s %s", message, describe_exception(error.__cause__ or error))
     return render_error(ApiError("service_unavailable", message))
 
 

@@ -9,14 +9,16 @@ from flask_cors import CORS
 from flask_mail import Mail
 from flask_migrate import Migrate
 from jwt import Key
+from socketio import RedisManager  # type: ignore[import-untyped]
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from hoofnote.adapters.external_services import ExternalServices
 from hoofnote.api import Api
 from hoofnote.commands import register_commands
-from hoofnote.config import BASE_CONFIG
+from hoofnote.config import BASE_CONFIG, REDIS_TIMEOUTS
 from hoofnote.extensions import db, jwt, limiter, socketio
 from hoofnote.json_provider import OrjsonProvider
+from hoofnote.request_log import register_request_log
 from hoofnote.routes import register_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
@@ -29,6 +31,7 @@ def create_app(config: Mapping[str, Any], external_services: ExternalServices) -
     app.json = OrjsonProvider(app)
     app.extensions["external_services"] = external_services
 
+    register_request_log(app)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)
@@ -36,10 +39,11 @@ def create_app(config: Mapping[str, Any], external_services: ExternalServices) -
     limiter.init_app(app)
     if app.config["CORS_ORIGINS"]:
         CORS(app, max_age=600)
+    redis_url = app.config["REDIS_URL"]
     socketio.init_app(
         app,
         async_mode=app.config["SOCKETIO_ASYNC_MODE"],
-        message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
+        client_manager=RedisManager(redis_url, redis_options=REDIS_TIMEOUTS) if redis_url else None,
         transports=["websocket"],  # type: ignore[call-arg]
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",

@@ -33,14 +33,16 @@ BASE_CONFIG: dict[str, Any] = {
     "JWT_ACCESS_TOKEN_EXPIRES": SESSION_LIFETIME,
     "PASSWORD_HASH_METHOD": "scrypt",
     "SQLALCHEMY_ENGINE_OPTIONS": {
-        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5, "tcp_user_timeout": 15_000},
         # Statement parameters hold users' notes, which must not reach the logs through exceptions.
         "hide_parameters": True,
     },
     "RATELIMIT_STORAGE_URI": "memory://",
     "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+    # Redis can also fail between a limit's check and its deduction, which the fallback does not cover.
+    "RATELIMIT_SWALLOW_ERRORS": True,
     "SOCKETIO_ASYNC_MODE": "threading",
-    "SOCKETIO_MESSAGE_QUEUE": None,
+    "REDIS_URL": None,
     "CORS_ORIGINS": [],
     "TRUSTED_PROXY_COUNT": 0,
     "APP_REDIRECT_URI_PATTERN": r"hoofnote://[\w/.-]*",
@@ -97,7 +99,6 @@ def load_production_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "RATELIMIT_STORAGE_URI": environment["REDIS_URL"],
         "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUTS,
         "SOCKETIO_ASYNC_MODE": "gevent",
-        "SOCKETIO_MESSAGE_QUEUE": environment["REDIS_URL"],
         "CORS_ORIGINS": environment.get("CORS_ORIGINS", "").replace(",", " ").split(),
         "TRUSTED_PROXY_COUNT": read_integer(environment, "TRUSTED_PROXY_COUNT", 0),
         **load_mail_config(environment),

@@ -4,7 +4,9 @@ import os
 
 from hoofnote.config import ConfigurationError
 from hoofnote.production import create_production_app
+from hoofnote.request_log import configure_logging
 
+configure_logging()
 try:
     app = create_production_app(os.environ)
 except ConfigurationError as error:

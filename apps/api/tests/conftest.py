@@ -13,6 +13,10 @@ from hoofnote.models.user import User
 from tests.accounts import sign_up
 
 
+def pytest_addoption(parser):
+    parser.addoption("--installation", help="A virtual environment with the wheel, for tests/deployment.")
+
+
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
@@ -25,6 +29,7 @@ def app(database_url, tmp_path_factory):
         tmp_path_factory.mktemp("storage"),
         SQLALCHEMY_DATABASE_URI=database_url,
         PASSWORD_HASH_METHOD="pbkdf2:sha256:1",
+        ASSISTANT_MODEL_URL=None,
         CORS_ORIGINS=["https://preview.example.com"],
     )
     with app.app_context():

@@ -7,6 +7,7 @@ from flask import Flask
 from sqlalchemy.exc import OperationalError
 
 from hoofnote.errors import ServiceUnavailableError
+from hoofnote.request_log import describe_exception
 from hoofnote.tasks.jobs import INTERVAL_BY_JOB, JOBS
 
 
@@ -22,6 +23,9 @@ def create_celery(app: Flask) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
+        def on_retry(self, error: BaseException, *_details: Any, **_options: Any) -> None:  # type: ignore[override]
+            app.logger.warning("%s failed. %s", self.name, describe_exception(error.__cause__ or error))
+
     celery: Celery = Celery("hoofnote", broker=app.config["REDIS_URL"], task_cls=RetryingTask)
     celery.conf.update(
         task_ignore_result=True,
@@ -29,7 +33,11 @@ def create_celery(app: Flask) -> Celery:
         task_reject_on_worker_lost=True,
         worker_cancel_long_running_tasks_on_connection_loss=True,
         broker_connection_max_retries=None,
-        beat_schedule={name: {"task": name, "schedule": period} for name, period in INTERVAL_BY_JOB.items()},
+        # A scheduled run stops retrying when the next one is due, so runs do not pile up in an outage.
+        beat_schedule={
+            name: {"task": name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+            for name, interval in INTERVAL_BY_JOB.items()
+        },
     )
     for name, function in JOBS.items():
         celery.task(name=name)(function)

@@ -15,7 +15,7 @@ JOBS: dict[JobName, Callable[..., None]] = {
 }
 
 INTERVAL_BY_JOB: dict[JobName, timedelta] = {
-    "purge_removed_files": timedelta(minutes=5),
+    "purge_removed_files": timedelta(minutes=1),
     "remove_expired_files": timedelta(hours=1),
     "delete_expired_sessions": timedelta(hours=1),
     "delete_expired_reset_codes": timedelta(hours=1),

@@ -1,0 +1,37 @@
+"""A local SMTP server that requires STARTTLS, with a certificate from a throwaway CA."""
+
+import ssl
+from contextlib import contextmanager
+from email import message_from_bytes, policy
+
+import trustme
+from aiosmtpd.controller import Controller
+
+from dev.processes import find_free_port
+
+
+class Mailbox:
+    def __init__(self):
+        self.port = find_free_port()
+        self.authority = trustme.CA()
+        self.messages = []
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+    def list_bodies(self, recipient):
+        return [message.get_content() for message in self.messages if message["To"] == recipient]
+
+
+@contextmanager
+def run_smtp_server(certificate_host="127.0.0.1"):
+    mailbox = Mailbox()
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    mailbox.authority.issue_cert(certificate_host).configure_cert(context)
+    controller = Controller(mailbox, "127.0.0.1", mailbox.port, tls_context=context, require_starttls=True)
+    controller.start()
+    try:
+        yield mailbox
+    finally:
+        controller.stop()

@@ -1,0 +1,44 @@
+import socket
+import ssl
+
+import pytest
+
+from hoofnote.adapters.mailer import SmtpMailer
+from hoofnote.errors import ServiceUnavailableError
+from tests.smtp_server import run_smtp_server
+
+
+@pytest.fixture
+def send_mail(app, monkeypatch):
+    def send_to_port(port):
+        settings = {"server": "127.0.0.1", "port": port, "use_tls": True, "default_sender": "a@example.com"}
+        for name, value in settings.items():
+            monkeypatch.setattr(app.extensions["mail"], name, value)
+        with app.app_context():
+            SmtpMailer().send_mail("rider@example.com", "Subject", "Body")
+
+    return send_to_port
+
+
+@pytest.mark.parametrize(
+    ("certificate_host", "is_trusted"),
+    [("127.0.0.1", False), ("other.invalid", True)],
+    ids=["issuer", "host"],
+)
+def test_wrong_certificate_is_refused(send_mail, monkeypatch, certificate_host, is_trusted):
+    with run_smtp_server(certificate_host) as mailbox, mailbox.authority.cert_pem.tempfile() as path:
+        if is_trusted:
+            monkeypatch.setenv("SSL_CERT_FILE", path)
+        with pytest.raises(ServiceUnavailableError) as failure:
+            send_mail(mailbox.port)
+    assert isinstance(failure.value.__cause__, ssl.SSLCertVerificationError)
+
+
+def test_silent_server_times_out(send_mail, monkeypatch):
+    monkeypatch.setattr("hoofnote.adapters.mailer.SMTP_TIMEOUT_SECONDS", 0.1)
+    with (
+        socket.create_server(("127.0.0.1", 0)) as listener,
+        pytest.raises(ServiceUnavailableError) as failure,
+    ):
+        send_mail(listener.getsockname()[1])
+    assert "timed out" in str(failure.value.__cause__)
