@@ -9,6 +9,7 @@ from sqlalchemy import URL
 
 API_DIRECTORY = Path(__file__).parents[1]
 DEPLOYMENT_PAGE = API_DIRECTORY.parents[1] / "docs" / "deployment.md"
+SECRET_KEY = "a-secret-key-for-one-temporary-deployment"
 
 
 def get_documented_command(prefix: str) -> str:
@@ -31,7 +32,7 @@ def build_environment(
         **{name: value for name, value in os.environ.items() if name.startswith("PG")},
         "PATH": f"{installation / 'bin'}:{os.environ['PATH']}",
         "HOME": str(directory),
-        "SECRET_KEY": "a-secret-key-for-one-temporary-deployment",
+        "SECRET_KEY": SECRET_KEY,
         "DATABASE_URL": format_database_url(database_url),
         "REDIS_URL": f"redis://127.0.0.1:{redis_port}/0",
         "S3_ENDPOINT_URL": f"http://127.0.0.1:{s3_port}",

@@ -11,6 +11,7 @@ from werkzeug.exceptions import HTTPException
 
 from hoofnote.errors import ApiError, ErrorCode, ServiceUnavailableError
 from hoofnote.request_log import describe_exception
+from hoofnote.schemas.base import Schema
 from hoofnote.schemas.error import ErrorSchema
 
 CODE_BY_STATUS: dict[int | None, ErrorCode] = {
@@ -31,6 +32,10 @@ class JsonBodyParser(FlaskParser):
 
 class Blueprint(flask_smorest.Blueprint):
     ARGUMENTS_PARSER = JsonBodyParser()
+
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        """Instantiate `schema` once. Given a class, webargs copies all its fields for every request."""
+        return super().arguments(schema(), **options)
 
 
 class Api(flask_smorest.Api):
