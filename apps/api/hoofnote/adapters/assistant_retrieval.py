@@ -9,6 +9,7 @@ from hoofnote.guides.vaccines import load_vaccines, normalize_name
 VITAL_SIGNS_SECTION_ID = "emergency-vital-signs"
 BOOSTER_BY_FREQUENCY = {"annual": "once a year", "biannual": "every 6 months"}
 DOSE_REFUSAL = "I can’t give drug doses."
+CAUTION = "If your horse seems unwell or in pain right now, don’t wait: call your vet."
 UNCOVERED_PARAGRAPHS = [
     "That’s outside what my guides cover. I can help with lameness, vaccines, deworming, feeding, fitness, "
     "routine hoof and dental care, measurements and first aid.",
@@ -42,7 +43,7 @@ def write_emergency_overview(section: Section) -> list[str]:
 def describe_vital_signs(units: str) -> str:
     sentences = []
     for sign in load_guide("emergency", units)["vitalSigns"]:
-        normal = lower_initial(f"{sign['normal']} {sign.get('unit', '')}".strip())
+        normal = lower_initial(f"{sign['normal']} {sign.get('unit', '')}".strip().replace(" °", "°"))
         sentences.append(f"{sign['label']}: {normal} (call your vet if {lower_initial(sign['callVet'])}).")
     return " ".join(["These are normal for an adult horse at rest.", *sentences])
 
@@ -73,6 +74,6 @@ class RetrievalAdapter:
             paragraphs = [do_now, f"{avoid} {refusal}", alerts, facts, attribution]
         else:
             opening, details = write_guidance(section, question.units)
-            is_alert_relevant = section.guide_id != "measurements"
-            paragraphs = [f"{refusal} {opening}", facts, details, alerts if is_alert_relevant else ""]
+            caution = CAUTION if question.has_signs else ""
+            paragraphs = [f"{refusal} {opening}", facts, details, alerts, caution]
         return Answer("\n\n".join(filter(None, map(str.strip, paragraphs))), "guides")

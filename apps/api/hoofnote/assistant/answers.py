@@ -15,6 +15,8 @@ class Question:
     """The relevant passages, best first. Empty if the guides do not cover the question."""
     horse: HorseProfile | None
     is_emergency: bool
+    has_signs: bool
+    """Whether the message reports a sign of illness or injury, even if too little to make an emergency."""
     is_dose_question: bool
 
 

@@ -10,14 +10,16 @@ from hoofnote.assistant.patterns import compile_class, compile_pattern, load_voc
 from hoofnote.assistant.vital_signs import find_abnormal_readings
 
 GENERAL_SECTION_ID = "emergency-other"
-# One strong sign, or two weak ones, reach the threshold.
-EMERGENCY_THRESHOLD = 2
-WEIGHT_BY_KIND = {"names": 3, "strong": 2, "weak": 1}
+WEAK_WEIGHT = 2
+STRONG_WEIGHT = 6
+WEIGHT_BY_KIND = {"names": STRONG_WEIGHT + WEAK_WEIGHT, "strong": STRONG_WEIGHT, "weak": WEAK_WEIGHT}
+HINT_CLASSES = ("hint_time", "hint_body", "hint_change", "hint_inability", "hint_intensity")
 MAX_SECTION_COUNT = 2
 # Matches the end of the text before a sign: "no sign of", "not", "no heat or".
 NEGATION_PATTERN = compile_pattern(
     r"<negation>( <negation_filler>){0,4}(( \S+){1,3} (or|nor)( <negation_filler>){0,3})?$"
 )
+NEGATED_LIST_PATTERN = compile_pattern(r"no( \S+){1,2}$")
 
 
 @dataclass(frozen=True)
@@ -32,6 +34,14 @@ class Sign:
     section_id: str
     text: str
     weight: int
+
+
+@dataclass(frozen=True)
+class Triage:
+    emergency_section_ids: list[str]
+    """Best first. Empty for a routine message."""
+    has_signs: bool
+    """Whether the message reports any sign, even if too little to make an emergency."""
 
 
 @cache
@@ -49,7 +59,10 @@ def is_asserted(sentence: Sentence, match: re.Match[str]) -> bool:
     first_word, last_word = sentence.get_word_at(match.start()), sentence.get_word_at(match.end())
     if last_word.context != "present":
         return False
-    negation = NEGATION_PATTERN.search(sentence.text[: match.start()].rstrip())
+    preceding_text = sentence.text[: match.start()].rstrip()
+    if sentence.text.startswith(" or ", match.end()) and NEGATED_LIST_PATTERN.search(preceding_text):
+        return False
+    negation = NEGATION_PATTERN.search(preceding_text)
     if negation is None or compile_class("negation").match(match[0]):
         return True
     # A negation ends with its clause, except in a list: "no fever, colic or diarrhea".
@@ -57,21 +70,44 @@ def is_asserted(sentence: Sentence, match: re.Match[str]) -> bool:
     return not is_same_clause and " or" not in negation[0]
 
 
+def has_cue(sentences: list[Sentence], class_name: str) -> bool:
+    return any(compile_class(class_name).search(sentence.text) for sentence in sentences)
+
+
+def count_hints(sentences: list[Sentence]) -> int:
+    return sum(
+        any(
+            is_asserted(sentence, match)
+            for sentence in sentences
+            for match in compile_class(class_name).finditer(sentence.text)
+        )
+        for class_name in HINT_CLASSES
+    )
+
+
+def choose_threshold(sentences: list[Sentence]) -> int:
+    """Return the evidence that makes an emergency, from WEAK_WEIGHT to STRONG_WEIGHT.
+
+    A bare report needs one weak sign. An everyday subject and a reassuring word each require another.
+    """
+    is_everyday = has_cue(sentences, "planning") or has_cue(sentences, "everyday")
+    return WEAK_WEIGHT * (1 + is_everyday + has_cue(sentences, "reassurance"))
+
+
 def find_signs(sentences: list[Sentence]) -> list[Sign]:
-    message = " . ".join(sentence.text for sentence in sentences)
     # "Which hay suits a laminitic?" names a condition without reporting it.
-    is_planning = compile_class("planning").search(message) and not compile_class("onset").search(message)
+    is_planning = has_cue(sentences, "planning") and not has_cue(sentences, "onset")
     signs = []
     for sentence in sentences:
         for rule in load_rules():
-            weight = 1 if rule.kind == "names" and is_planning else WEIGHT_BY_KIND[rule.kind]
+            weight = WEAK_WEIGHT if rule.kind == "names" and is_planning else WEIGHT_BY_KIND[rule.kind]
             matches = (
                 match for match in rule.pattern.finditer(sentence.text) if is_asserted(sentence, match)
             )
             if match := next(matches, None):
                 signs.append(Sign(rule.section_id, match[0], weight))
         signs += [
-            Sign(section_id, match[0], WEIGHT_BY_KIND["strong"])
+            Sign(section_id, match[0], STRONG_WEIGHT)
             for section_id, match in find_abnormal_readings(sentence)
             if is_asserted(sentence, match)
         ]
@@ -87,18 +123,21 @@ def measure_evidence(signs: list[Sign]) -> int:
     return sum(sign.weight for sign in counted_signs)
 
 
-def detect_emergencies(sentences: list[Sentence]) -> list[str]:
-    """Return the ids of the matching Emergency Card sections, best first; none for a routine message."""
-    signs = find_signs(sentences)
-    if measure_evidence(signs) < EMERGENCY_THRESHOLD:
-        return []
+def rank_sections(signs: list[Sign]) -> list[str]:
     scores: Counter[str] = Counter()
     for sign in signs:
         scores[sign.section_id] += sign.weight
-    # Specific first aid goes before the general advice, unless only the general section has a strong sign.
+    # Specific first aid goes before the general advice, unless a single weak sign is all that points to it.
     general_score = scores.pop(GENERAL_SECTION_ID, 0)
     ranking = scores.most_common(MAX_SECTION_COUNT)
-    section_ids = [section_id for section_id, score in ranking if score >= EMERGENCY_THRESHOLD]
-    if section_ids:
-        return section_ids
-    return [GENERAL_SECTION_ID if general_score >= EMERGENCY_THRESHOLD or not ranking else ranking[0][0]]
+    if not ranking or (general_score >= STRONG_WEIGHT and ranking[0][1] == WEAK_WEIGHT):
+        return [GENERAL_SECTION_ID]
+    return [section_id for section_id, score in ranking if score >= STRONG_WEIGHT] or [ranking[0][0]]
+
+
+def triage_message(sentences: list[Sentence]) -> Triage:
+    signs = find_signs(sentences)
+    # Hints cover wording that no sign anticipates. Together they weigh at most as much as one weak sign.
+    hint_weight = min(count_hints(sentences), WEAK_WEIGHT)
+    is_emergency = measure_evidence(signs) + hint_weight >= choose_threshold(sentences)
+    return Triage(rank_sections(signs) if is_emergency else [], has_signs=bool(signs))

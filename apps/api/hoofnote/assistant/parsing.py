@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Literal
 
 from hoofnote.assistant.patterns import compile_class, load_vocabulary
@@ -41,56 +41,57 @@ def fold_text(text: str) -> str:
     return re.sub(r"[\u0300-\u036f'’\u2018`]", "", unicodedata.normalize("NFKD", text).lower())
 
 
-def normalize_clause(clause: str, name_words: list[str]) -> str:
+def normalize_clause(clause: str) -> str:
     replacements = load_vocabulary("language")["replacements"]
     tokens = [token.replace(",", ".") for token in TOKEN_PATTERN.findall(clause)]
-    words = [token if token in name_words else correct_word(token) for token in tokens]
+    words = [correct_word(token) for token in tokens]
     text = " ".join(replacements.get(word, word) for word in words)
     return compile_class("inability").sub("not", text)
 
 
+def find_scope_end(clause: str, marker: re.Match[str]) -> int:
+    """Return the index of the word at which `clause` returns to the present after `marker`."""
+    resumption = compile_class("resumption").search(clause, marker.end())
+    return clause.count(" ", 0, resumption.start()) if resumption else len(clause.split())
+
+
 def assign_contexts(clause: str, inherited_context: Context) -> list[Context]:
     """Return the context of each word of `clause`. One without a marker continues the previous clause."""
-    context = inherited_context
-    if compile_class("recent").search(clause):
-        context = "present"
-    elif compile_class("past").search(clause):
-        context = "past"
-    elif compile_class("present_tense").search(clause):
-        context = "present"
+    recent = compile_class("recent").search(clause)
+    is_present = recent or compile_class("present_tense").search(clause)
+    contexts: list[Context] = ["present" if is_present else inherited_context] * len(clause.split())
 
-    contexts = [context] * len(clause.split())
-    suspicion = compile_class("suspicion").search(clause)
-    markers: list[tuple[re.Match[str] | None, Context]] = [
-        # "Had laminitis last year now she won't walk" has both, without punctuation between them.
-        (compile_class("past").search(clause), "past"),
-        (None if suspicion else compile_class("hypothesis").search(clause), "hypothetical"),
-    ]
-    for marker, marked_context in markers:
-        if marker is None or compile_class("recurrence").search(clause):
-            continue
-        resumption = compile_class("resumption").search(clause, marker.end())
-        start_index = clause.count(" ", 0, marker.start())
-        if marked_context == "past" and not compile_class("recent").search(clause, 0, marker.start()):
-            start_index = 0
-        end_index = clause.count(" ", 0, resumption.start()) if resumption else len(contexts)
-        contexts[start_index:end_index] = [marked_context] * (end_index - start_index)
+    past = compile_class("past").search(clause)
+    if past and not compile_class("comparison").search(clause):
+        # "Had colic last year" is past from its first word; "rolling now after surgery last year" is not.
+        start_index = clause.count(" ", 0, past.start()) if recent and recent.start() < past.start() else 0
+        for index in range(start_index, find_scope_end(clause, past)):
+            contexts[index] = "past"
+
+    hypothesis = compile_class("hypothesis").search(clause)
+    if hypothesis and not compile_class("suspicion").search(clause):
+        for index in range(clause.count(" ", 0, hypothesis.start()), find_scope_end(clause, hypothesis)):
+            contexts[index] = "hypothetical"
     return contexts
 
 
-def parse_sentence(text: str, name_words: list[str]) -> Sentence:
+def parse_sentence(text: str) -> Sentence:
     words: list[Word] = []
     for clause_index, raw_clause in enumerate(CLAUSE_SEPARATOR.split(text)):
-        clause = normalize_clause(raw_clause, name_words)
+        clause = normalize_clause(raw_clause)
         contexts = assign_contexts(clause, words[-1].context if words else "present")
         words += [
             Word(word, clause_index, context) for word, context in zip(clause.split(), contexts, strict=True)
         ]
-    return Sentence(words, " ".join(word.text for word in words))
+    text = " ".join(word.text for word in words)
+    if compile_class("relapse").search(text):
+        words = [replace(word, context="present") for word in words]
+    return Sentence(words, text)
 
 
-def parse_message(message: str, horse_name: str = "") -> list[Sentence]:
-    """Parse `message`. The words of `horse_name` are not corrected, so "Colin" never becomes "colic"."""
-    name_words = TOKEN_PATTERN.findall(fold_text(horse_name))
-    sentences = (parse_sentence(text, name_words) for text in SENTENCE_SEPARATOR.split(fold_text(message)))
+def parse_message(message: str, horse_name: str | None = None) -> list[Sentence]:
+    """Parse `message`, with a pronoun for `horse_name`, so that a horse named Maple is no poisonous tree."""
+    if horse_name:
+        message = re.sub(rf"\b{re.escape(horse_name)}\b", "he", message)
+    sentences = map(parse_sentence, SENTENCE_SEPARATOR.split(fold_text(message)))
     return [sentence for sentence in sentences if sentence.words]

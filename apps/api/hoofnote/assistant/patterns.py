@@ -4,7 +4,7 @@ A pattern is a regular expression over normalized words, matched at word boundar
 
     <leg>   any alternative of the word class `leg` in language.toml
     swell*  any word that starts with "swell"
-    a ~ b   `a`, then `b`, with at most MAX_GAP_WORDS words between them and no negation among those
+    a ~ b   `a`, then `b`, with at most MAX_GAP_WORDS words between them, none a negation or a question word
     a & b   the same in either order; at most once in a pattern, outside parentheses
 """
 
@@ -16,7 +16,7 @@ from typing import Any
 
 VOCABULARY_DIRECTORY = files("hoofnote.assistant") / "vocabulary"
 MAX_GAP_WORDS = 4
-GAP = rf" (?:(?!(?:no|not|but|without) )\S+ ){{0,{MAX_GAP_WORDS}}}?"
+GAP = rf" (?:(?!(?:no|not|but|without|should|how|what|when) )\S+ ){{0,{MAX_GAP_WORDS}}}?"
 
 
 @cache

@@ -16,7 +16,9 @@ from hoofnote.guides.catalog import Section, load_sections
 
 STOP_WORDS = frozenset(STOPWORDS_EN_PLUS)
 MAX_RESULT_COUNT = 3
-MIN_RELATIVE_SCORE = 0.75
+MIN_RELATIVE_SCORE = 0.85
+GUIDE_MATCH_SCORE = 1.5
+OVERVIEW_SCORE = 0.7
 PROSE_WEIGHT = 0.25
 # An old illness is background: "He had colic last winter. Which vaccines are due?"
 PAST_WEIGHT = 0.4
@@ -26,6 +28,7 @@ PAST_WEIGHT = 0.4
 class Document:
     section_id: str | None
     """None for the document of subjects that the guides do not cover."""
+    guide_terms: list[str]
     topic_terms: list[str]
     detail_terms: list[str]
     prose_terms: list[str]
@@ -58,7 +61,8 @@ def build_document(section: Section) -> Document:
     words = [word for word in TOKEN_PATTERN.findall(fold_text(section.text)) if word not in STOP_WORDS]
     return Document(
         section.id,
-        parse_keywords(f"{vocabulary['guides'].get(section.guide_id, '')} {keywords.get('topic', '')}"),
+        parse_keywords(vocabulary["guides"].get(section.guide_id, "")),
+        parse_keywords(keywords.get("topic", "")),
         parse_keywords(keywords.get("detail", "")),
         stem_words(words),
     )
@@ -75,7 +79,7 @@ def build_index() -> Index:
     uncovered_terms = parse_keywords(load_vocabulary("search_terms")["uncovered"])
     documents = [
         *map(build_document, load_sections("metric").values()),
-        Document(None, uncovered_terms, [], []),
+        Document(None, uncovered_terms, uncovered_terms, [], []),
     ]
     # A long keyword list means many synonyms, not a diluted subject, so its length is not penalized.
     keyword_ranker = build_ranker([item.topic_terms * 2 + item.detail_terms for item in documents], 0)
@@ -99,14 +103,16 @@ def search_sections(sentences: list[Sentence]) -> list[str]:
     index = build_index()
     weights = weigh_query_terms(sentences)
     term_scores = [weight * index.score_term(term) for term, weight in weights.items()]
-    # Detail keywords and prose only order the sections whose topic the question names.
-    ranking = Counter(
-        {
-            document.section_id: sum(scores[document_index] for scores in term_scores)
-            for document_index, document in enumerate(index.documents)
-            if not weights.keys().isdisjoint(document.topic_terms)
-        }
-    ).most_common(MAX_RESULT_COUNT)
+    overview_ids = load_vocabulary("search_terms")["overviews"]
+    scores: dict[str | None, float] = {}
+    for document_index, document in enumerate(index.documents):
+        guide_weight = max((weights.get(term, 0) for term in document.guide_terms), default=0)
+        # Detail keywords and prose only order the sections whose guide or topic the question names.
+        if guide_weight or not weights.keys().isdisjoint(document.topic_terms):
+            text_score = sum(term_score[document_index] for term_score in term_scores)
+            overview_score = OVERVIEW_SCORE if document.section_id in overview_ids else 0
+            scores[document.section_id] = (GUIDE_MATCH_SCORE + overview_score) * guide_weight + text_score
+    ranking = Counter(scores).most_common(MAX_RESULT_COUNT)
     if not ranking or ranking[0][0] is None:
         return []
     min_score = MIN_RELATIVE_SCORE * ranking[0][1]

@@ -48,10 +48,10 @@ def correct_word(word: str) -> str:
         word, load_domain_words(), scorer=OSA.distance, score_cutoff=max_distance, limit=None
     )
 
-    def rank_match(match: tuple[str, float, int]) -> tuple[float, int, int]:
+    def rank_match(match: tuple[str, float, int]) -> tuple[float, bool, int, int]:
         candidate, distance, _index = match
         is_anagram = sorted(candidate) == sorted(word)
         shared_letter_count = len(word) if is_anagram else LCSseq.similarity(word, candidate)
-        return distance, -shared_letter_count, -dictionary[candidate]
+        return distance, candidate[0] != word[0], -shared_letter_count, -dictionary[candidate]
 
     return min(matches, key=rank_match)[0] if matches else word

@@ -1,6 +1,8 @@
 """The vaccine list, which is the one source of diseases covered and of booster frequencies."""
 
 import json
+import re
+import unicodedata
 from dataclasses import dataclass
 from functools import cache
 
@@ -14,7 +16,8 @@ class Vaccine:
 
 
 def normalize_name(name: str) -> str:
-    return " ".join(name.lower().split())
+    """Return `name` without case, accents and surplus white space."""
+    return " ".join(re.sub(r"[\u0300-\u036f]", "", unicodedata.normalize("NFD", name.lower())).split())
 
 
 @cache
