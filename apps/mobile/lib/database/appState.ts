@@ -1,0 +1,31 @@
+/** Single values of an account, stored as JSON. */
+import type { User } from '@hoofnote/domain/records';
+
+import type { Sql } from './database';
+
+interface AppState {
+  /** The server's user, with the settings that are still in the outbox applied. */
+  user: User;
+  cursor: string;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+  lastSyncedAt: string;
+  /** The time zone that this phone had when it last looked. */
+  deviceTimeZone: string;
+}
+
+export async function readAppState<Key extends keyof AppState>(
+  sql: Sql,
+  key: Key,
+): Promise<AppState[Key] | null> {
+  const [row] = await sql.query<{ value: string }>('SELECT value FROM app_state WHERE key = ?', [key]);
+  return row ? (JSON.parse(row.value) as AppState[Key] | null) : null;
+}
+
+export async function writeAppState<Key extends keyof AppState>(
+  sql: Sql,
+  key: Key,
+  value: AppState[Key] | null,
+): Promise<void> {
+  await sql.query('INSERT OR REPLACE INTO app_state VALUES (?, ?)', [key, JSON.stringify(value)]);
+}

@@ -1,0 +1,3 @@
+export interface FileServices {
+  deleteAccountFiles(userId: string): Promise<void>;
+}

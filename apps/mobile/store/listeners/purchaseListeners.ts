@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function addPurchaseListeners(_startListening: StartListening): void {}

@@ -1,0 +1,9 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { deviceSlice } from './deviceSlice';
+import { journalApi } from './queries/journalApi';
+import { sessionSlice } from './sessionSlice';
+import { syncSlice } from './syncSlice';
+import { toastSlice } from './toastSlice';
+
+export const rootReducer = combineSlices(sessionSlice, deviceSlice, syncSlice, toastSlice, journalApi);
