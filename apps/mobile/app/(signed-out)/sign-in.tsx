@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AuthHero } from '@/components/auth/AuthHero';
+import { CredentialsCard } from '@/components/auth/CredentialsCard';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Column } from '@/components/ui/Stack';
+import { ROUTES } from '@/constants/routes';
+import { useSignInScreen } from '@/hooks/useSignInScreen';
+
+export default function SignInScreen(): ReactElement {
+  const { control, submission, notice } = useSignInScreen();
+  return (
+    <ScrollScreen>
+      <AuthHero />
+      {notice && <Notice tone="warning" text={notice} />}
+      <CredentialsCard control={control} submission={submission} submitLabel="Sign in" />
+      <Button
+        variant="text"
+        label="New here? Create an account"
+        onPress={() => router.navigate(ROUTES.signUp)}
+      />
+      <Column fill />
+      <Button
+        variant="danger"
+        icon="medical-bag"
+        label="Emergency Card"
+        onPress={() => router.navigate(ROUTES.emergency())}
+      />
+    </ScrollScreen>
+  );
+}

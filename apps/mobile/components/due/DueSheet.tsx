@@ -1,0 +1,51 @@
+import { type DueGroup, getGroupTitle } from '@hoofnote/domain/dueGroups';
+import { toggleValue } from '@hoofnote/domain/collections';
+import { getDueStatus } from '@hoofnote/domain/dueStatus';
+import { formatCalendarDate } from '@hoofnote/domain/formatDates';
+import { getDueTitle } from '@hoofnote/domain/labels';
+import { joinDetails } from '@hoofnote/domain/text';
+import { type ReactElement, useState } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Row } from '@/components/ui/Stack';
+import { useToday } from '@/hooks/useToday';
+import type { DueItem } from '@/lib/database/dueItems';
+
+import { DueActions } from './DueActions';
+
+/** The actions of a due row. In a group, they apply to the items that stay ticked. */
+export function DueSheet({
+  items,
+  onClose,
+}: Pick<DueGroup<DueItem>, 'items'> & { onClose: () => void }): ReactElement {
+  const today = useToday();
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const { nextDueDate, type } = items[0];
+
+  return (
+    <Sheet
+      title={getGroupTitle(items)}
+      subtitle={joinDetails(
+        formatCalendarDate(nextDueDate, 'EEEE d MMMM'),
+        getDueStatus(nextDueDate, today).label,
+      )}
+      onClose={onClose}
+    >
+      {items.length > 1 && (
+        <Row wrap>
+          {items.map((item) => (
+            <Chip
+              key={item.id}
+              role="checkbox"
+              label={joinDetails(item.horseName, type === 'vaccination' && getDueTitle(item))}
+              isSelected={!excludedIds.includes(item.id)}
+              onPress={() => setExcludedIds(toggleValue(excludedIds, item.id))}
+            />
+          ))}
+        </Row>
+      )}
+      <DueActions items={items.filter((item) => !excludedIds.includes(item.id))} onAction={onClose} />
+    </Sheet>
+  );
+}

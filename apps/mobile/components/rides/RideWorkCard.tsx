@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/fields/Field';
+import { SuggestionField } from '@/components/ui/fields/SuggestionField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { Row } from '@/components/ui/Stack';
+import { useField } from '@/hooks/useField';
+import type { RideControl } from '@/hooks/useRideForm';
+import { LISTED_DISCIPLINES } from '@/lib/forms/rideForm';
+
+const COMMON_DURATIONS = ['30', '45', '60', '90'];
+
+export function RideWorkCard({ control }: { control: RideControl }): ReactElement {
+  const duration = useField(control, 'durationMin');
+  const discipline = useField(control, 'discipline');
+  const [isOther, setIsOther] = useState(!COMMON_DURATIONS.includes(duration.value));
+
+  function selectDuration(minutes: string): void {
+    setIsOther(false);
+    duration.onChange(minutes);
+  }
+
+  return (
+    <Card>
+      <Field label="Duration in minutes">
+        <Row wrap role="radiogroup">
+          {COMMON_DURATIONS.map((minutes) => (
+            <Chip
+              key={minutes}
+              label={minutes}
+              accessibilityLabel={`${minutes} minutes`}
+              isSelected={!isOther && duration.value === minutes}
+              onPress={() => selectDuration(minutes)}
+            />
+          ))}
+          <Chip label="Other" isSelected={isOther} onPress={() => setIsOther(true)} />
+        </Row>
+        {isOther && (
+          <TextField
+            {...duration}
+            label="Minutes"
+            isLabelHidden
+            unit="min"
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        )}
+      </Field>
+      <SuggestionField {...discipline} label="Discipline" suggestions={LISTED_DISCIPLINES} />
+    </Card>
+  );
+}

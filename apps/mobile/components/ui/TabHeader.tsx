@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { HeaderPanel } from './HeaderPanel';
+import { Column, Row } from './Stack';
+
+interface TabHeaderProps {
+  title: string;
+  overline?: string;
+  subtitle?: string;
+  /** Beside the title. */
+  actions?: ReactNode;
+  /** Under the title. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, overline, subtitle, actions, children }: TabHeaderProps): ReactElement {
+  return (
+    <HeaderPanel>
+      <Row wrap style={styles.titleRow}>
+        <Column style={styles.titles}>
+          {overline && (
+            <AppText variant="overline" color="onHeaderVariant">
+              {overline}
+            </AppText>
+          )}
+          <AppText variant="title" color="onHeader" role="heading">
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="onHeaderVariant">
+              {/* A space keeps the line's height while the subtitle loads. */}
+              {subtitle || '\u00a0'}
+            </AppText>
+          )}
+        </Column>
+        <Row>{actions}</Row>
+      </Row>
+      {children}
+    </HeaderPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between' },
+  titles: { gap: 2, flexShrink: 1 },
+});

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  leading?: ReactNode;
+}

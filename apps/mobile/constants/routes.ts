@@ -1,0 +1,57 @@
+/** The address of every screen, with the parameters that it reads. */
+import type { LimitedType } from '@hoofnote/domain/plans';
+import type { EventType, ProviderRole } from '@hoofnote/domain/records';
+import type { Href } from 'expo-router';
+
+export type ProFeature = 'stats' | 'recap' | 'export' | 'assistant' | 'summary';
+export type PaywallReason = LimitedType | ProFeature;
+
+export type RideFormParams = { id?: string; horseId?: string };
+export type ProviderFormParams = {
+  id?: string;
+  role?: ProviderRole;
+  /** The id to give a new provider, so that the calling form can select it. */
+  newId?: string;
+};
+export type HealthEventFormParams = {
+  id?: string;
+  horseId?: string;
+  type?: EventType;
+  vaccineName?: string;
+  /** Comma-separated ids of the due items that this visit is for. */
+  dueIds?: string;
+};
+
+function buildRoute<Params extends Record<string, string | undefined>>(
+  pathname: string,
+): (params?: Params) => Href {
+  return (params) => ({ pathname, params });
+}
+
+export const ROUTES = {
+  signIn: '/sign-in',
+  signUp: '/sign-up',
+  resetPassword: buildRoute<{ email?: string }>('/reset-password'),
+  dashboard: '/',
+  horses: '/horses',
+  rides: '/rides',
+  health: '/health',
+  horse: buildRoute<{ id: string }>('/horse'),
+  horseForm: buildRoute<{ id?: string }>('/horse-form'),
+  rideForm: buildRoute<RideFormParams>('/ride-form'),
+  healthEventForm: buildRoute<HealthEventFormParams>('/health-event-form'),
+  dueItem: buildRoute<{ id: string }>('/due-item'),
+  costs: '/costs',
+  exports: '/exports',
+  stats: '/stats',
+  recap: '/recap',
+  providers: '/providers',
+  provider: buildRoute<{ id: string }>('/provider'),
+  providerForm: buildRoute<ProviderFormParams>('/provider-form'),
+  guides: '/guides',
+  emergency: buildRoute<{ sectionId?: string }>('/emergency'),
+  assistant: buildRoute<{ horseId?: string }>('/assistant'),
+  settings: '/settings',
+  backup: '/backup',
+  paywall: buildRoute<{ reason?: PaywallReason }>('/paywall'),
+} as const;

@@ -1,0 +1,34 @@
+import { FREE_LIMITS, isPro, type LimitedType } from '@hoofnote/domain/plans';
+import { type Href, router } from 'expo-router';
+
+import { type ProFeature, ROUTES } from '@/constants/routes';
+import { useGetPlanUsageQuery } from '@/store/queries/recordQueries';
+
+import { useUser } from './useUser';
+
+interface Plan {
+  isPro: boolean;
+  /** Null when the plan has no limit. */
+  getRemaining: (type: LimitedType) => number | null;
+  /** Opens the form at `href`, or the Paywall at the free limit. */
+  openNewRecord: (type: LimitedType, href: Href) => void;
+  /** Opens `href` for Pro, and the Paywall otherwise. */
+  openProFeature: (feature: ProFeature, href: Href) => void;
+}
+
+export function usePlan(): Plan {
+  const hasPro = isPro(useUser(), new Date());
+  const { data: usage } = useGetPlanUsageQuery();
+
+  function getRemaining(type: LimitedType): number | null {
+    return hasPro || !usage ? null : FREE_LIMITS[type] - usage[type];
+  }
+
+  return {
+    isPro: hasPro,
+    getRemaining,
+    openNewRecord: (type, href) =>
+      router.navigate(getRemaining(type) === 0 ? ROUTES.paywall({ reason: type }) : href),
+    openProFeature: (feature, href) => router.navigate(hasPro ? href : ROUTES.paywall({ reason: feature })),
+  };
+}

@@ -1,0 +1,62 @@
+import { formatCount } from '@hoofnote/domain/text';
+import { useEffect, useState } from 'react';
+
+import type { IconName } from '@/constants/icons';
+import { useGetOutboxSummaryQuery } from '@/store/queries/syncQueries';
+
+import { useAppSelector } from './useStore';
+
+/** A quick sync shows nothing, so that the screen does not jump after every save. */
+const SYNCING_DELAY_MS = 1_500;
+
+export interface SyncBannerContent {
+  icon: IconName;
+  text: string;
+  needsAttention?: boolean;
+}
+
+function useHasLasted(isActive: boolean, durationMs: number): boolean {
+  const [hasLasted, setHasLasted] = useState(false);
+  useEffect(() => {
+    if (!isActive) return;
+    const timer = setTimeout(() => setHasLasted(true), durationMs);
+    return () => {
+      clearTimeout(timer);
+      setHasLasted(false);
+    };
+  }, [isActive, durationMs]);
+  return hasLasted;
+}
+
+export function useSyncBanner(): SyncBannerContent | null {
+  const isOnline = useAppSelector((state) => state.device.isOnline);
+  const { status, lastOutcome } = useAppSelector((state) => state.sync);
+  const blockedCount = useGetOutboxSummaryQuery().data?.blockedIds.length ?? 0;
+  const isSyncSlow = useHasLasted(status.phase === 'syncing', SYNCING_DELAY_MS);
+
+  if (!isOnline) return { icon: 'cloud-off-outline', text: 'Offline. Changes are saved on this phone.' };
+  if (status.phase === 'syncing' && status.progress !== null) {
+    return {
+      icon: 'cloud-download-outline',
+      text: `Getting your records: ${Math.floor(status.progress * 100)}%`,
+    };
+  }
+  if (lastOutcome === 'storageFailed') {
+    return {
+      icon: 'alert-circle-outline',
+      text: 'Can’t sync. This phone may be full.',
+      needsAttention: true,
+    };
+  }
+  if (blockedCount > 0) {
+    return {
+      icon: 'cloud-alert-outline',
+      text: `${formatCount(blockedCount, 'change')} not backed up`,
+      needsAttention: true,
+    };
+  }
+  if (lastOutcome === 'unreachable') {
+    return { icon: 'cloud-off-outline', text: 'Can’t connect. Changes are saved on this phone.' };
+  }
+  return isSyncSlow ? { icon: 'cloud-sync-outline', text: 'Syncing…' } : null;
+}
