@@ -40,10 +40,13 @@ def create_app(config: Mapping[str, Any], external_services: ExternalServices) -
     if app.config["CORS_ORIGINS"]:
         CORS(app, max_age=600)
     redis_url = app.config["REDIS_URL"]
+    redis_manager = (
+        RedisManager(redis_url, redis_options=REDIS_TIMEOUTS, logger=app.logger) if redis_url else None
+    )
     socketio.init_app(
         app,
         async_mode=app.config["SOCKETIO_ASYNC_MODE"],
-        client_manager=RedisManager(redis_url, redis_options=REDIS_TIMEOUTS) if redis_url else None,
+        client_manager=redis_manager,
         transports=["websocket"],  # type: ignore[call-arg]
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",

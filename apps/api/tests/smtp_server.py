@@ -1,4 +1,4 @@
-"""A local SMTP server that requires STARTTLS, with a certificate from a throwaway CA."""
+"""A local SMTP server that requires TLS, with a certificate from a throwaway CA."""
 
 import ssl
 from contextlib import contextmanager
@@ -6,6 +6,7 @@ from email import message_from_bytes, policy
 
 import trustme
 from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
 
 from dev.processes import find_free_port
 
@@ -15,6 +16,11 @@ class Mailbox:
         self.port = find_free_port()
         self.authority = trustme.CA()
         self.messages = []
+        self.logins = []
+
+    def accept_login(self, _server, _session, _envelope, _mechanism, credentials):
+        self.logins.append((credentials.login.decode(), credentials.password.decode()))
+        return AuthResult(success=True)
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
@@ -25,11 +31,18 @@ class Mailbox:
 
 
 @contextmanager
-def run_smtp_server(certificate_host="127.0.0.1"):
+def run_smtp_server(certificate_host="127.0.0.1", is_implicit_tls=False):
     mailbox = Mailbox()
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     mailbox.authority.issue_cert(certificate_host).configure_cert(context)
-    controller = Controller(mailbox, "127.0.0.1", mailbox.port, tls_context=context, require_starttls=True)
+    tls_options = (
+        {"ssl_context": context, "auth_require_tls": False}
+        if is_implicit_tls
+        else {"tls_context": context, "require_starttls": True}
+    )
+    controller = Controller(
+        mailbox, "127.0.0.1", mailbox.port, authenticator=mailbox.accept_login, **tls_options
+    )
     controller.start()
     try:
         yield mailbox

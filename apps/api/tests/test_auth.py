@@ -109,3 +109,10 @@ def test_user_missing_from_a_restored_backup_is_not_reported_as_deleted(app, acc
     with app.app_context():
         rotate_epoch()
     assert get_error(account.request("GET", "/account")) == (401, "invalid_token")
+
+
+def test_forwarded_address_is_ignored_without_a_trusted_proxy(client):
+    body = {"email": "rider@example.com", "password": "wrong"}
+    headers = [{"X-Forwarded-For": f"192.0.2.{index}"} for index in range(11)]
+    statuses = [client.post("/auth/login", json=body, headers=header).status_code for header in headers]
+    assert statuses == [401] * 10 + [429]

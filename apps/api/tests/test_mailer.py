@@ -10,9 +10,9 @@ from tests.smtp_server import run_smtp_server
 
 @pytest.fixture
 def send_mail(app, monkeypatch):
-    def send_to_port(port):
+    def send_to_port(port, **overrides):
         settings = {"server": "127.0.0.1", "port": port, "use_tls": True, "default_sender": "a@example.com"}
-        for name, value in settings.items():
+        for name, value in {**settings, **overrides}.items():
             monkeypatch.setattr(app.extensions["mail"], name, value)
         with app.app_context():
             SmtpMailer().send_mail("rider@example.com", "Subject", "Body")
@@ -32,6 +32,23 @@ def test_wrong_certificate_is_refused(send_mail, monkeypatch, certificate_host, 
         with pytest.raises(ServiceUnavailableError) as failure:
             send_mail(mailbox.port)
     assert isinstance(failure.value.__cause__, ssl.SSLCertVerificationError)
+
+
+@pytest.mark.parametrize("is_implicit_tls", [False, True], ids=["starttls", "tls"])
+def test_mail_is_sent_with_the_credentials(send_mail, monkeypatch, is_implicit_tls):
+    with (
+        run_smtp_server(is_implicit_tls=is_implicit_tls) as mailbox,
+        mailbox.authority.cert_pem.tempfile() as path,
+    ):
+        monkeypatch.setenv("SSL_CERT_FILE", path)
+        send_mail(
+            mailbox.port,
+            use_tls=not is_implicit_tls,
+            use_ssl=is_implicit_tls,
+            username="user",
+            password="secret",
+        )
+    assert (mailbox.logins, len(mailbox.messages)) == ([("user", "secret")], 1)
 
 
 def test_silent_server_times_out(send_mail, monkeypatch):

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, union_all
 
 from hoofnote.errors import ApiError, build_field_error
-from hoofnote.extensions import db
+from hoofnote.extensions import db, release_connection
 from hoofnote.models.base import Base
 from hoofnote.models.records import Tombstone
 from hoofnote.services.record_deletion import build_tombstone_body
@@ -78,8 +78,11 @@ def read_page(caller: Caller, cursor: str, limit: int) -> dict[str, Any]:
     head = caller.user.revision
     since = parse_cursor(cursor, caller.epoch, head)
     until = find_page_end(caller.user.id, since, head, limit)
+    changes = read_changes(caller.user.id, since, until)
+    # A commit, unlike the rollback at the request's end, lets psycopg keep its prepared statements.
+    release_connection()
     return {
-        **read_changes(caller.user.id, since, until),
+        **changes,
         "user": caller.user,
         "cursor": f"{caller.epoch.hex}.{until}",
         "has_more": until < head,

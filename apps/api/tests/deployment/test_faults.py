@@ -60,7 +60,9 @@ def test_account_deleted_without_storage_loses_its_objects_when_it_returns(deplo
     create_photo(account)
     with deployment.s3_proxy.stop():
         assert account.request("DELETE", "/account").status_code == 204
-        wait_until(lambda: "purge_removed_files failed" in deployment.worker.read_log())
+        wait_until(
+            lambda: "purge_removed_files failed. EndpointConnectionError" in deployment.worker.read_log()
+        )
     assert wait_until(lambda: deployment.count_objects(account) == 0)
 
 
@@ -68,7 +70,7 @@ def test_reset_mail_is_retried_until_smtp_returns(deployment, client, account):
     email = account.user["email"]
     with deployment.smtp_proxy.stop():
         request_reset(client, email)
-        wait_until(lambda: "send_reset_code failed" in deployment.worker.read_log())
+        wait_until(lambda: "send_reset_code failed. ConnectionRefusedError" in deployment.worker.read_log())
     assert confirm_reset(client, email, wait_for_reset_code(deployment, email)).status_code == 200
 
 
