@@ -1,13 +1,13 @@
-"""Scores emergency detection and ranking on the model-labelled questions in assistant_questions/.
+"""Scores emergency detection and ranking on the held-out, model-labelled questions in assistant_questions/.
 
 poetry -C apps/api run python -m dev.evaluate_assistant [SET ...]
 """
 
-import csv
 import sys
 from dataclasses import dataclass
 from pathlib import Path
 
+from hoofnote.assistant.classifier import read_labelled_questions
 from hoofnote.assistant.questions import analyze_question
 
 QUESTIONS_DIRECTORY = Path(__file__).parent / "assistant_questions"
@@ -39,8 +39,7 @@ def evaluate_row(row: dict[str, str]) -> Result:
 
 
 def evaluate_set(name: str) -> list[Result]:
-    with (QUESTIONS_DIRECTORY / f"{name}.tsv").open(encoding="utf-8", newline="") as file:
-        return [evaluate_row(row) for row in csv.DictReader(file, delimiter="\t", quoting=csv.QUOTE_NONE)]
+    return [evaluate_row(row) for row in read_labelled_questions(QUESTIONS_DIRECTORY / f"{name}.tsv")]
 
 
 def print_rate(label: str, outcomes: list[bool]) -> None:

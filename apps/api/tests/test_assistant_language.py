@@ -2,8 +2,9 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from dev.evaluate_assistant import evaluate_set
+from dev.evaluate_assistant import QUESTIONS_DIRECTORY, evaluate_set
 from hoofnote.adapters.assistant_retrieval import RetrievalAdapter
+from hoofnote.assistant.classifier import EXAMPLES_PATH, read_labelled_questions
 from hoofnote.assistant.doses import contains_dose
 from hoofnote.assistant.questions import analyze_question
 from hoofnote.assistant.spelling import correct_word, load_domain_words
@@ -80,6 +81,11 @@ def test_vital_sign_figures_are_compared_with_the_limits(message, expected):
     assert is_emergency(message) is expected
 
 
+def test_classifier_flags_a_report_that_matches_no_sign():
+    question = analyze_question("his back end has gone and he is all over the place", "metric")
+    assert (question.is_emergency, question.has_signs) == (True, False)
+
+
 def test_emergency_answer_starts_with_the_vet_and_the_first_aid():
     assert get_answer_text("feed is coming out of his nose").startswith(
         "Call your vet now. Take away all feed and water."
@@ -153,20 +159,26 @@ def test_any_message_gets_plain_paragraphs(message):
 
 @pytest.fixture(scope="module")
 def results():
-    return evaluate_set("tuning")
+    return evaluate_set("held_out")
 
 
 def compute_rate(outcomes):
     return sum(outcomes) / len(outcomes)
 
 
-def test_tuning_set_emergencies_are_flagged(results):
+def test_held_out_set_emergencies_are_flagged(results):
     assert compute_rate([result.is_flagged for result in results if result.is_emergency]) >= 0.95
 
 
-def test_tuning_set_has_few_false_alarms(results):
+def test_held_out_set_has_few_false_alarms(results):
     assert compute_rate([result.is_flagged for result in results if not result.is_emergency]) <= 0.15
 
 
-def test_tuning_set_is_answered_on_topic(results):
+def test_held_out_set_is_answered_on_topic(results):
     assert compute_rate([result.is_on_topic for result in results]) >= 0.85
+
+
+def test_no_held_out_question_is_a_training_example():
+    examples = {row["question"] for row in read_labelled_questions(EXAMPLES_PATH)}
+    rows = [row for path in QUESTIONS_DIRECTORY.glob("*.tsv") for row in read_labelled_questions(path)]
+    assert examples.isdisjoint(row["question"] for row in rows)

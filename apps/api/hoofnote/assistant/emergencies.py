@@ -5,15 +5,17 @@ from collections import Counter
 from dataclasses import dataclass
 from functools import cache
 
+from hoofnote.assistant.classifier import score_emergency
 from hoofnote.assistant.parsing import Sentence
 from hoofnote.assistant.patterns import compile_class, compile_pattern, load_vocabulary
 from hoofnote.assistant.vital_signs import find_abnormal_readings
 
 GENERAL_SECTION_ID = "emergency-other"
-WEAK_WEIGHT = 2
-STRONG_WEIGHT = 6
+WEAK_WEIGHT = 1
+STRONG_WEIGHT = 3
 WEIGHT_BY_KIND = {"names": STRONG_WEIGHT + WEAK_WEIGHT, "strong": STRONG_WEIGHT, "weak": WEAK_WEIGHT}
-HINT_CLASSES = ("hint_time", "hint_body", "hint_change", "hint_inability", "hint_intensity")
+# Chosen by 10-fold cross-validation on examples.tsv. Lower values flag more messages of both kinds.
+MIN_CLASSIFIER_SCORE = 1.1
 MAX_SECTION_COUNT = 2
 # Matches the end of the text before a sign: "no sign of", "not", "no heat or".
 NEGATION_PATTERN = compile_pattern(
@@ -74,24 +76,10 @@ def has_cue(sentences: list[Sentence], class_name: str) -> bool:
     return any(compile_class(class_name).search(sentence.text) for sentence in sentences)
 
 
-def count_hints(sentences: list[Sentence]) -> int:
-    return sum(
-        any(
-            is_asserted(sentence, match)
-            for sentence in sentences
-            for match in compile_class(class_name).finditer(sentence.text)
-        )
-        for class_name in HINT_CLASSES
-    )
-
-
-def choose_threshold(sentences: list[Sentence]) -> int:
-    """Return the evidence that makes an emergency, from WEAK_WEIGHT to STRONG_WEIGHT.
-
-    A bare report needs one weak sign. An everyday subject and a reassuring word each require another.
-    """
+def count_routine_cues(sentences: list[Sentence]) -> int:
+    """Return 0, 1 or 2: one for an everyday subject, and one for a reassuring word."""
     is_everyday = has_cue(sentences, "planning") or has_cue(sentences, "everyday")
-    return WEAK_WEIGHT * (1 + is_everyday + has_cue(sentences, "reassurance"))
+    return is_everyday + has_cue(sentences, "reassurance")
 
 
 def find_signs(sentences: list[Sentence]) -> list[Sign]:
@@ -136,8 +124,10 @@ def rank_sections(signs: list[Sign]) -> list[str]:
 
 
 def triage_message(sentences: list[Sentence]) -> Triage:
+    """Flag on the signs or on the classifier's score. Each routine cue raises both thresholds."""
     signs = find_signs(sentences)
-    # Hints cover wording that no sign anticipates. Together they weigh at most as much as one weak sign.
-    hint_weight = min(count_hints(sentences), WEAK_WEIGHT)
-    is_emergency = measure_evidence(signs) + hint_weight >= choose_threshold(sentences)
+    cue_count = count_routine_cues(sentences)
+    score = score_emergency(sentences)
+    evidence = measure_evidence(signs) + (WEAK_WEIGHT if signs and score > 0 else 0)
+    is_emergency = evidence >= WEAK_WEIGHT * (1 + cue_count) or score > MIN_CLASSIFIER_SCORE + cue_count
     return Triage(rank_sections(signs) if is_emergency else [], has_signs=bool(signs))

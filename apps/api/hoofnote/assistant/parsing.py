@@ -5,6 +5,8 @@ import unicodedata
 from dataclasses import dataclass, replace
 from typing import Literal
 
+import snowballstemmer
+
 from hoofnote.assistant.patterns import compile_class, load_vocabulary
 from hoofnote.assistant.spelling import correct_word
 
@@ -39,6 +41,11 @@ class Sentence:
 def fold_text(text: str) -> str:
     """Return `text` in lower case, without accents and apostrophes."""
     return re.sub(r"[\u0300-\u036f'’\u2018`]", "", unicodedata.normalize("NFKD", text).lower())
+
+
+def stem_words(words: list[str]) -> list[str]:
+    # A stemmer holds state, so concurrent requests cannot share one.
+    return list(snowballstemmer.stemmer("english").stemWords(words))
 
 
 def normalize_clause(clause: str) -> str:

@@ -7,17 +7,16 @@ from itertools import pairwise
 from typing import Any
 
 import bm25s
-import snowballstemmer
 from bm25s.stopwords import STOPWORDS_EN_PLUS
 
-from hoofnote.assistant.parsing import TOKEN_PATTERN, Sentence, fold_text
+from hoofnote.assistant.parsing import TOKEN_PATTERN, Sentence, fold_text, stem_words
 from hoofnote.assistant.patterns import load_vocabulary
 from hoofnote.guides.catalog import Section, load_sections
 
 STOP_WORDS = frozenset(STOPWORDS_EN_PLUS)
 MAX_RESULT_COUNT = 3
 MIN_RELATIVE_SCORE = 0.85
-GUIDE_MATCH_SCORE = 1.5
+GUIDE_MATCH_SCORE = 2
 OVERVIEW_SCORE = 0.7
 PROSE_WEIGHT = 0.25
 # An old illness is background: "He had colic last winter. Which vaccines are due?"
@@ -43,11 +42,6 @@ class Index:
     def score_term(self, term: str) -> Any:
         """Return an array with the score of `term` in each of `documents`."""
         return self.keyword_ranker.get_scores([term]) + PROSE_WEIGHT * self.prose_ranker.get_scores([term])
-
-
-def stem_words(words: list[str]) -> list[str]:
-    # A stemmer holds state, so concurrent requests cannot share one.
-    return list(snowballstemmer.stemmer("english").stemWords(words))
 
 
 def parse_keywords(keywords: str) -> list[str]:
