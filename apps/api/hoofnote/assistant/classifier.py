@@ -2,6 +2,7 @@
 
 import csv
 import math
+import re
 from collections import Counter
 from functools import cache
 from importlib.resources import files
@@ -28,7 +29,9 @@ def extract_features(sentences: list[Sentence]) -> set[str]:
         stems = stem_words(
             [word.text if word.context == "present" else f"<{word.context}>" for word in sentence.words]
         )
-        features.update(stems, map(" ".join, pairwise(["<start>", *stems])))
+        # "not roll" becomes one token, so that a denied sign does not score as the sign.
+        tokens = re.sub(r"\b(not|no) ", r"\1_", " ".join(stems)).split()
+        features.update(tokens, map(" ".join, pairwise(["<start>", *tokens])))
     return features
 
 

@@ -15,7 +15,7 @@ WEAK_WEIGHT = 1
 STRONG_WEIGHT = 3
 WEIGHT_BY_KIND = {"names": STRONG_WEIGHT + WEAK_WEIGHT, "strong": STRONG_WEIGHT, "weak": WEAK_WEIGHT}
 # Chosen by 10-fold cross-validation on examples.tsv. Lower values flag more messages of both kinds.
-MIN_CLASSIFIER_SCORE = 1.1
+MIN_CLASSIFIER_SCORE = 0.8
 MAX_SECTION_COUNT = 2
 # Matches the end of the text before a sign: "no sign of", "not", "no heat or".
 NEGATION_PATTERN = compile_pattern(

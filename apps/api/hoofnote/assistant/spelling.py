@@ -41,6 +41,9 @@ def load_domain_words() -> tuple[str, ...]:
 def correct_word(word: str) -> str:
     """Return the nearest domain word. An English word stays, so "chose" never becomes "choke"."""
     dictionary = load_english_dictionary()
+    # A dropped g, as in "rollin". The dictionary lists some of these as words.
+    if re.fullmatch(r"\w{3,}in", word) and dictionary[f"{word}g"] > dictionary[word]:
+        return f"{word}g"
     if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or word in dictionary:
         return word
     max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
