@@ -9,7 +9,7 @@ from flask_cors import CORS
 from flask_mail import Mail
 from flask_migrate import Migrate
 from jwt import Key
-from socketio import RedisManager  # type: ignore[import-untyped]
+from socketio import RedisManager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from hoofnote.adapters.external_services import ExternalServices
