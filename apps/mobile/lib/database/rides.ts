@@ -1,10 +1,13 @@
 import { type CalendarDate, getStartOfDay } from '@hoofnote/domain/calendar';
 import type { Ride } from '@hoofnote/domain/records';
+import { removeDuplicateNames } from '@hoofnote/domain/text';
 
 import { buildWhereClause, type Condition, PAGE_SIZE } from './conditions';
 import type { Sql } from './database';
 import { buildSelectList, queryRecords } from './recordTables';
 import { splitSearchTerms } from './searchText';
+
+const RECENT_RIDE_COUNT = 200;
 
 export type RideItem = Ride & { horseName: string; horseColor: string | null; horsePhotoUri: string | null };
 
@@ -50,4 +53,13 @@ export function listRideTimes(
 ): Promise<Pick<Ride, 'startedAt' | 'durationMin'>[]> {
   const bounds = [from, to].map((date) => getStartOfDay(date).toISOString());
   return sql.query('SELECT startedAt, durationMin FROM rides WHERE startedAt >= ? AND startedAt < ?', bounds);
+}
+
+/** The disciplines of the latest rides, most recent first. The number of rows read does not grow with history. */
+export async function listRecentDisciplines(sql: Sql): Promise<string[]> {
+  const rows = await sql.query<Pick<Ride, 'discipline'>>(
+    'SELECT discipline FROM rides ORDER BY startedAt DESC LIMIT ?',
+    [RECENT_RIDE_COUNT],
+  );
+  return removeDuplicateNames(rows.map((row) => row.discipline));
 }
