@@ -1,9 +1,12 @@
 import type { Horse } from '@hoofnote/domain/records';
+import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { PhotoCaption } from '@/components/photos/PhotoCaption';
 import { getCoatGradient } from '@/constants/coats';
+import { usePhotoFile } from '@/hooks/usePhotoFile';
 
 export interface HorsePictureProps extends Pick<Horse, 'color' | 'photoUri'> {
   style?: StyleProp<ViewStyle>;
@@ -14,7 +17,16 @@ export interface HorsePictureProps extends Pick<Horse, 'color' | 'photoUri'> {
 }
 
 /** The horse's photo, or a gradient from its coat color. */
-export function HorsePicture({ color, style, silhouette, children }: HorsePictureProps): ReactElement {
+export function HorsePicture({
+  color,
+  photoUri,
+  style,
+  silhouette,
+  children,
+}: HorsePictureProps): ReactElement {
+  const photoFile = usePhotoFile(photoUri);
+  // While the file is looked up it counts as present, so that the layout does not jump.
+  const hasPhoto = photoFile !== null;
   return (
     <LinearGradient
       colors={getCoatGradient(color)}
@@ -22,8 +34,21 @@ export function HorsePicture({ color, style, silhouette, children }: HorsePictur
       end={{ x: 0.6, y: 1 }}
       style={[{ overflow: 'hidden' }, style]}
     >
-      {silhouette}
-      {children}
+      {!hasPhoto && silhouette}
+      {photoFile && (
+        <Image
+          source={photoFile}
+          alt=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+          testID="horse-photo"
+        />
+      )}
+      {hasPhoto && children ? (
+        <PhotoCaption gap={StyleSheet.flatten(style)?.gap}>{children}</PhotoCaption>
+      ) : (
+        children
+      )}
     </LinearGradient>
   );
 }
