@@ -1,5 +1,5 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { EventType } from '@hoofnote/domain/records';
+import type { EventType, ProviderRole } from '@hoofnote/domain/records';
 
 import type { Tone } from './colors';
 
@@ -19,4 +19,13 @@ export const EVENT_ICONS: Record<EventType, ToneIcon> = {
   bodywork: { icon: 'hand-heart', tone: 'teal' },
   injury: { icon: 'bandage', tone: 'error' },
   weight: { icon: 'scale', tone: 'primary' },
+};
+
+export const PROVIDER_ICONS: Record<ProviderRole, ToneIcon> = {
+  vet: EVENT_ICONS.vet,
+  farrier: EVENT_ICONS.farrier,
+  dentist: EVENT_ICONS.dental,
+  trainer: { icon: 'horse-human', tone: 'violet' },
+  barnManager: { icon: 'barn', tone: 'success' },
+  other: { icon: 'account-outline', tone: 'primary' },
 };

@@ -1,14 +1,9 @@
+import { getDialableNumber } from '@hoofnote/domain/phoneNumbers';
+
 import { toastShown } from '@/store/toastSlice';
 
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
-
-/** The first number in `phone`, without a trunk prefix written as "(0)" or a trailing extension or note. */
-function getDialableNumber(phone: string): string {
-  const [number = ''] =
-    /\+?[\d(][\d\s().\-–/]*/.exec(phone.replace('(0)', phone.includes('+') ? '' : '0')) ?? [];
-  return number.replace(/[^\d+]/g, '');
-}
 
 export function useContactLinks(): {
   callPhone: (phone: string) => void;

@@ -21,6 +21,7 @@ export const PROVIDER_ROLE_LABELS: Record<ProviderRole, string> = {
   barnManager: 'Barn manager',
   other: 'Other',
 };
+export const PROVIDER_ROLES = Object.keys(PROVIDER_ROLE_LABELS) as ProviderRole[];
 
 /** What was done: "Farrier", "Rabies", "Egg count". */
 export function getEventTitle(event: Pick<HealthEvent, 'type' | 'vaccineName' | 'eggsPerGram'>): string {

@@ -1,3 +1,4 @@
+import { EVENT_TYPES } from '@hoofnote/domain/labels';
 import type { EventType, HealthEvent } from '@hoofnote/domain/records';
 
 import { buildWhereClause, type Condition, PAGE_SIZE } from './conditions';
@@ -57,4 +58,17 @@ export function listHealthEvents(
      ORDER BY date DESC, health_events.createdAt DESC, health_events.id DESC LIMIT ?`,
     [...parameters, limit],
   );
+}
+
+export type ProviderIdByType = Partial<Record<EventType, string>>;
+
+/** The provider of the latest event of each type, where that event had one who still exists. */
+export async function getLastProviderIds(sql: Sql): Promise<ProviderIdByType> {
+  const rows = await sql.query<{ type: EventType; id: string }>(
+    `SELECT types.value AS type, providers.id FROM json_each(?) types JOIN providers ON providers.id = (
+       SELECT providerId FROM health_events WHERE health_events.type = types.value
+       ORDER BY date DESC, createdAt DESC LIMIT 1)`,
+    [JSON.stringify(EVENT_TYPES)],
+  );
+  return Object.fromEntries(rows.map(({ type, id }) => [type, id]));
 }

@@ -1,43 +1,29 @@
 import type { ReactElement } from 'react';
 
 import { TabScreen } from '@/components/app/TabScreen';
+import { buildDueSection } from '@/components/due/buildDueSection';
 import { buildTimelineSections } from '@/components/health/buildTimelineSections';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { TabHeader } from '@/components/ui/TabHeader';
-import { useLogActions } from '@/hooks/useLogActions';
-import { usePagedRows } from '@/hooks/usePagedRows';
-import { useListHealthEventsInfiniteQuery } from '@/store/queries/recordQueries';
+import { HealthEmptyState } from '@/components/health/HealthEmptyState';
+import { HealthFilters } from '@/components/health/HealthFilters';
+import { HealthHeader } from '@/components/health/HealthHeader';
+import { useHealthScreen } from '@/hooks/useHealthScreen';
 
 export default function HealthScreen(): ReactElement {
-  const { logHealthEvent } = useLogActions();
-  const query = useListHealthEventsInfiniteQuery({});
-  const { rows, loadMore } = usePagedRows(query);
+  const { query, filter, isFiltered, changeFilter, clearFilter, dueSoonItems, events, loadMore } =
+    useHealthScreen();
+  const items = [
+    ...buildDueSection({ title: 'Due Soon', detail: 'Next 30 days' }, dueSoonItems),
+    ...buildTimelineSections(events),
+  ];
   return (
     <TabScreen
       query={query}
-      items={buildTimelineSections(rows)}
+      items={items}
       onEndReached={loadMore}
-      empty={
-        <EmptyState
-          icon="heart-pulse"
-          title="No health events yet"
-          message="Log a visit, and Hoofnote works out when the next is due."
-        />
-      }
+      empty={<HealthEmptyState isFiltered={isFiltered} onClearFilter={clearFilter} />}
     >
-      <TabHeader
-        title="Health"
-        actions={
-          <Button
-            variant="accent"
-            shape="circle"
-            icon="plus"
-            label="Log health event"
-            onPress={logHealthEvent}
-          />
-        }
-      />
+      <HealthHeader filter={filter} />
+      <HealthFilters filter={filter} onChange={changeFilter} />
     </TabScreen>
   );
 }
