@@ -39,7 +39,7 @@ function describeDuration({ totals, longRideTotals }: InsightInput): string | nu
     totalMinutes: totals.totalMinutes - longRideTotals.totalMinutes,
     ratingSum: totals.ratingSum - longRideTotals.ratingSum,
   };
-  const longRides = { name: 'rides of an hour or more', ...longRideTotals };
+  const longRides = { ...longRideTotals, name: 'rides of an hour or more' };
   return describeRatingLead([shortRides, longRides], (name) => `You rate ${name} higher`);
 }
 
