@@ -36,8 +36,8 @@ const light = {
   /** Red on the white Emergency button, which is the same in both schemes. */
   emergency: '#ad3535',
   scrim: 'rgba(8, 14, 22, 0.55)',
-  glowBlue: '#d3e4f5',
-  glowTeal: '#d8eef2',
+  glowBlue: '#dfecf9',
+  glowTeal: '#dcf0f4',
   glowWarm: '#f3ece0',
 };
 

@@ -12,6 +12,8 @@ import { FakeDatePicker } from './fakes/FakeDatePicker';
 /** Lets pending database reads, renders and timers of up to `durationMs` finish. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // React renders when `act` ends, and what it mounts then starts reads of its own.
+  for (let round = 0; round < 2; round += 1) await act(() => jest.advanceTimersByTimeAsync(20));
 }
 
 /** Starts the whole app at `url`. Timers are fake, so set the date first with `jest.setSystemTime`. */

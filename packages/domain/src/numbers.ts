@@ -1,6 +1,8 @@
 export type DecimalSeparator = '.' | ',';
 
-const CURRENCY_AND_SPACING = /[$£€¥₹\s'’]/g;
+const CURRENCY_SYMBOLS = /[$£€¥₹]/g;
+/** Only before a group of three digits: "85 50" is not 8550. */
+const GROUP_SPACING = /(\d)[\s'’](?=\d{3}(\D|$))/g;
 const GROUPED_INTEGER = { '.': /^[1-9]\d{0,2}(\.\d{2,3})*\.\d{3}$/, ',': /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}$/ };
 
 function getOtherSeparator(separator: DecimalSeparator): DecimalSeparator {
@@ -20,7 +22,7 @@ function parseWithSeparator(text: string, decimalSeparator: DecimalSeparator): n
  * that is invalid in the phone's, so "1,200" is 1200 in the US and "85,50" is 85.5 everywhere.
  */
 export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): number | null {
-  const digits = text.replace(CURRENCY_AND_SPACING, '');
+  const digits = text.replace(CURRENCY_SYMBOLS, '').trim().replace(GROUP_SPACING, '$1');
   return (
     parseWithSeparator(digits, decimalSeparator) ??
     parseWithSeparator(digits, getOtherSeparator(decimalSeparator))
