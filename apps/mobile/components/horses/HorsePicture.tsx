@@ -8,6 +8,9 @@ import { PhotoCaption } from '@/components/photos/PhotoCaption';
 import { getCoatGradient } from '@/constants/coats';
 import { usePhotoFile } from '@/hooks/usePhotoFile';
 
+/** Leaves most of a photo clear of its text. */
+const CAPTIONED_PHOTO_HEIGHT = 208;
+
 export interface HorsePictureProps extends Pick<Horse, 'color' | 'photoUri'> {
   style?: StyleProp<ViewStyle>;
   /** Drawn on the coat gradient when there is no photo. */
@@ -27,12 +30,13 @@ export function HorsePicture({
   const photoFile = usePhotoFile(photoUri);
   // While the file is looked up it counts as present, so that the layout does not jump.
   const hasPhoto = photoFile !== null;
+  const hasCaption = hasPhoto && children !== undefined;
   return (
     <LinearGradient
       colors={getCoatGradient(color)}
       start={{ x: 0.3, y: 0 }}
       end={{ x: 0.6, y: 1 }}
-      style={[{ overflow: 'hidden' }, style]}
+      style={[{ overflow: 'hidden' }, style, hasCaption && { minHeight: CAPTIONED_PHOTO_HEIGHT }]}
     >
       {!hasPhoto && silhouette}
       {photoFile && (
@@ -44,11 +48,7 @@ export function HorsePicture({
           testID="horse-photo"
         />
       )}
-      {hasPhoto && children ? (
-        <PhotoCaption gap={StyleSheet.flatten(style)?.gap}>{children}</PhotoCaption>
-      ) : (
-        children
-      )}
+      {hasCaption ? <PhotoCaption gap={StyleSheet.flatten(style)?.gap}>{children}</PhotoCaption> : children}
     </LinearGradient>
   );
 }

@@ -8,9 +8,7 @@ import { SPACING } from '@/constants/theme';
 const SCRIM_COLOR = COLORS.dark.background;
 /** Over a pure white photo, white text keeps a contrast of 5.9:1. */
 const SCRIM_OPACITY = 0.66;
-const FADE_HEIGHT = 56;
-/** The part of the photo above the text. */
-const CLEARANCE = 112;
+const FADE_HEIGHT = 48;
 
 /** Text on a photo. The scrim is anchored to the text, so it covers every line at any text size. */
 export function PhotoCaption({
@@ -35,7 +33,7 @@ export function PhotoCaption({
 const OVERHANG = 2 * SPACING.xxl;
 
 const styles = StyleSheet.create({
-  caption: { alignSelf: 'stretch', marginTop: CLEARANCE },
+  caption: { alignSelf: 'stretch' },
   scrim: {
     position: 'absolute',
     top: -FADE_HEIGHT,

@@ -85,7 +85,7 @@ function buildHistoryRow(event: HealthEventItem, units: Units): Markup {
     <td>${formatFullDate(date)}</td>
     <td><b>${EVENT_TYPE_LABELS[type]}</b></td>
     <td><p>${formatEventDetails(event, units)}</p><p class="multiline">${notes}</p></td>
-    <td>${providerName}</td>
+    <td class="muted">${providerName}</td>
   </tr>`;
 }
 
@@ -95,7 +95,7 @@ export function buildHistorySection({ horse, events, units }: HealthSummary): Ma
   return buildMarkup`<h2>History</h2><table>
     <thead><tr>
       <th style="width: 14%">Date</th><th style="width: 14%">Type</th>
-      <th>Details for ${horse.name}</th><th style="width: 21%">Provider</th>
+      <th>Details for ${horse.name}</th><th style="width: 25%">Provider</th>
     </tr></thead>
     <tbody>${events.map((event) => buildHistoryRow(event, units))}</tbody>
   </table>`;

@@ -8,7 +8,8 @@ const { primary, onSurface, onSurfaceVariant, outline, error, errorContainer, su
 export function buildSummaryStyles(pageMargin: number): Markup {
   return {
     html: `
-@page { margin: ${pageMargin}pt }
+@page { margin: ${pageMargin}pt;
+  @bottom-right { content: counter(page) ' of ' counter(pages); color: ${onSurfaceVariant}; font: 8pt sans-serif } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact }
 body { margin: 0; color: ${onSurface}; font: 9.5pt/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   overflow-wrap: anywhere }
