@@ -44,6 +44,7 @@ test('a 20-horse barn keeps the right due list through a farrier day, a vaccinat
 
   await test.step('the farrier sees all but one horse', async () => {
     await pressButton(page, /^Farrier · 20 horses/);
+    await pressButton(page, '20 of 20 chosen');
     await page.getByRole('checkbox', { name: 'Horse 20' }).click();
     await pressButton(page, 'Log visit');
     await pressButton(page, 'Save for 19 horses');

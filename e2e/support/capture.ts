@@ -19,7 +19,7 @@ const SIZE_VARIANTS: Variant[] = [
   { name: 'large-text', colorScheme: 'dark', width: 320, height: 900, hasLargeText: true },
 ];
 const VARIANTS = process.env.ALL_SIZES ? [...SIZE_VARIANTS, ...STANDARD_VARIANTS] : STANDARD_VARIANTS;
-const LAYOUT_DELAY_MS = 350;
+const LAYOUT_DELAY_MS = 250;
 
 /** A browser has no system text size, so this doubles each text, up to the limits that `AppText` sets. */
 function enlargeText(): void {
@@ -36,6 +36,15 @@ function enlargeText(): void {
   document.head.append(
     Object.assign(document.createElement('style'), { id: 'large-text', textContent: rules.join('') }),
   );
+}
+
+/** Counts frames before and after the delay, so that a busy machine does not shorten it. */
+async function waitForLayout(page: Page): Promise<void> {
+  const waitForFrames = () =>
+    new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  await page.evaluate(waitForFrames);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate(waitForFrames);
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
@@ -60,9 +69,8 @@ export async function captureScreen(
   for (const variant of VARIANTS) {
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.setViewportSize({ width: variant.width, height: height ?? variant.height });
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    if (variant.hasLargeText)
-      await page.evaluate(enlargeText).then(() => page.waitForTimeout(LAYOUT_DELAY_MS));
+    await waitForLayout(page);
+    if (variant.hasLargeText) await page.evaluate(enlargeText).then(() => waitForLayout(page));
     await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
     await page.evaluate(() => document.getElementById('large-text')?.remove());
   }

@@ -18,7 +18,7 @@ export function NothingDueCard({ hasLaterItems }: { hasLaterItems: boolean }): R
       ) : (
         <ListRow
           title="When was the last farrier visit?"
-          subtitle="Log it, and Hoofnote works out the next one."
+          subtitle="Log it to see when the next is due."
           leading={<IconTile icon="horseshoe" tone="warning" />}
           onPress={logHealthEvent}
         />

@@ -7,12 +7,16 @@ import { joinDetails } from '@hoofnote/domain/text';
 import { type ReactElement, useState } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { useToday } from '@/hooks/useToday';
 import type { DueItem } from '@/lib/database/dueItems';
 
 import { DueActions } from './DueActions';
+
+/** More would push the actions off a small screen. */
+const MAX_OPEN_ITEMS = 6;
 
 /** The actions of a due row. In a group, they apply to the items that stay ticked. */
 export function DueSheet({
@@ -21,6 +25,7 @@ export function DueSheet({
 }: Pick<DueGroup<DueItem>, 'items'> & { onClose: () => void }): ReactElement {
   const today = useToday();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const chosenItems = items.filter((item) => !excludedIds.includes(item.id));
   const { nextDueDate, type } = items[0];
 
   return (
@@ -33,19 +38,24 @@ export function DueSheet({
       onClose={onClose}
     >
       {items.length > 1 && (
-        <Row wrap>
-          {items.map((item) => (
-            <Chip
-              key={item.id}
-              role="checkbox"
-              label={joinDetails(item.horseName, type === 'vaccination' && getDueTitle(item))}
-              isSelected={!excludedIds.includes(item.id)}
-              onPress={() => setExcludedIds(toggleValue(excludedIds, item.id))}
-            />
-          ))}
-        </Row>
+        <Disclosure
+          label={`${chosenItems.length} of ${items.length} chosen`}
+          isInitiallyOpen={items.length <= MAX_OPEN_ITEMS}
+        >
+          <Row wrap>
+            {items.map((item) => (
+              <Chip
+                key={item.id}
+                role="checkbox"
+                label={joinDetails(item.horseName, type === 'vaccination' && getDueTitle(item))}
+                isSelected={!excludedIds.includes(item.id)}
+                onPress={() => setExcludedIds(toggleValue(excludedIds, item.id))}
+              />
+            ))}
+          </Row>
+        </Disclosure>
       )}
-      <DueActions items={items.filter((item) => !excludedIds.includes(item.id))} onAction={onClose} />
+      <DueActions items={chosenItems} onAction={onClose} />
     </Sheet>
   );
 }

@@ -40,12 +40,10 @@ export function VisitDetailsCard({ control, values }: VisitCardProps): ReactElem
           inputMode="decimal"
         />
       </SideBySide>
-      <SideBySide>
-        {values.type === 'farrier' && (
-          <SuggestionField {...shoeType} label="Shoe type" suggestions={SHOE_TYPES} isOptional />
-        )}
-        <ProviderSelectField {...provider} eventType={values.type} />
-      </SideBySide>
+      {values.type === 'farrier' && (
+        <SuggestionField {...shoeType} label="Shoe type" suggestions={SHOE_TYPES} isOptional />
+      )}
+      <ProviderSelectField {...provider} eventType={values.type} />
     </Card>
   );
 }

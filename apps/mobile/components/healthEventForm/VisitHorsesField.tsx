@@ -33,7 +33,8 @@ export function VisitHorsesField({ control, event }: VisitCardProps): ReactEleme
   const allChip = activeHorses.length > 1 && (
     <Chip
       role="checkbox"
-      label="All horses"
+      label={activeHorses.length <= MAX_INLINE_HORSES ? 'All' : 'All horses'}
+      accessibilityLabel="All horses"
       isSelected={isEveryHorse}
       onPress={() => onChange(isEveryHorse ? [] : activeHorses.map(({ id }) => id))}
     />

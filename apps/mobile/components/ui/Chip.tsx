@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { IconName } from '@/constants/icons';
-import { RADII, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -37,7 +37,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {role === 'checkbox' && isSelected && <Icon name="check" size={16} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -52,8 +52,9 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     maxWidth: 256,
-    paddingHorizontal: 15,
-    borderRadius: RADII.pill,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
+    borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,

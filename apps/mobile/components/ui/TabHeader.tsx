@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
+
 import { AppText } from './AppText';
 import { HeaderPanel } from './HeaderPanel';
 import { Column, Row } from './Stack';
@@ -17,7 +20,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, overline, subtitle, actions, children }: TabHeaderProps): ReactElement {
   return (
-    <HeaderPanel>
+    <HeaderPanel style={useIsCramped() && styles.cramped}>
       <Row wrap style={styles.titleRow}>
         <Column style={styles.titles}>
           {overline && (
@@ -43,6 +46,7 @@ export function TabHeader({ title, overline, subtitle, actions, children }: TabH
 }
 
 const styles = StyleSheet.create({
+  cramped: { padding: 14, gap: SPACING.md },
   titleRow: { justifyContent: 'space-between' },
   titles: { gap: 2, flexShrink: 1 },
 });

@@ -66,6 +66,11 @@ export function buildVisitValues(today: CalendarDate, values: Partial<VisitValue
   };
 }
 
+/** 85.5 reads "85.50". */
+function formatCostInput(cost: number | null, decimalSeparator: DecimalSeparator): string {
+  return formatDecimalInput(cost, decimalSeparator).replace(/[.,]\d$/, '$&0');
+}
+
 export function convertEventToValues(
   event: HealthEvent,
   units: Units,
@@ -78,7 +83,7 @@ export function convertEventToValues(
     type,
     horseIds: [horseId],
     providerId: event.providerId ?? '',
-    cost: formatDecimalInput(event.cost, decimalSeparator),
+    cost: formatCostInput(event.cost, decimalSeparator),
     notes: event.notes ?? '',
     shoeType: event.shoeType ?? '',
     product: event.product ?? '',
@@ -122,7 +127,7 @@ export function convertDueItemsToValues(
     providerId:
       getCommonValue(items.map((item) => (item.providerName === null ? null : item.providerId))) ?? '',
     shoeType: getCommonValue(items.map((item) => item.shoeType)) ?? '',
-    cost: formatDecimalInput(getCommonValue(costs) || null, decimalSeparator),
+    cost: formatCostInput(getCommonValue(costs) || null, decimalSeparator),
     vaccineNames,
     skippedDoses: horseIds.flatMap((horseId) =>
       vaccineNames.filter((name) => !isDue(horseId, name)).map((name) => getDoseKey(horseId, name)),
