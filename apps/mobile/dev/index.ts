@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 
 import Constants from 'expo-constants';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/lib/services/deviceServices';
@@ -22,4 +23,6 @@ function findApiUrl(): string {
 const apiUrl = (process.env.EXPO_PUBLIC_API_URL as string | undefined) ?? findApiUrl();
 const services = { ...createDeviceServices(apiUrl), ...(Platform.OS === 'web' && createBrowserServices()) };
 
-registerApp({ ...services, billing: createFakeBilling(services.secureStore) });
+// In a browser, platform sign-in returns to a popup, which only hands the result to the window that opened it.
+const isSignInPopup = maybeCompleteAuthSession().type === 'success';
+if (!isSignInPopup) registerApp({ ...services, billing: createFakeBilling(services.secureStore) });

@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services/services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFiles } from './browserFiles';
+import { createBrowserNotifier } from './browserNotifier';
 
 function subscribeToConnectivity(listener: (isOnline: boolean) => void): void {
   const notify = (): void => listener(navigator.onLine);
@@ -29,5 +30,6 @@ export function createBrowserServices(): Partial<Services> {
     openSystemSettings: async () => console.info('Opening the system settings'),
     shareFile: async ({ uri, fileName }) => downloadFile(uri, fileName),
     files: createBrowserFiles(),
+    notifier: createBrowserNotifier(),
   };
 }

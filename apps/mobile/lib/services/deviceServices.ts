@@ -10,6 +10,8 @@ import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { subscribeToRevisions } from '../sync/socket';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { createDeviceFiles } from './deviceFiles';
+import { createDeviceNotifier } from './deviceNotifier';
+import { promptPlatformSignIn } from './devicePlatformSignIn';
 import type { DeviceLocale } from './locale';
 import type { Services } from './services';
 
@@ -51,6 +53,8 @@ export function createDeviceServices(apiUrl: string): Services {
     openSystemSettings: openSettings,
     shareFile: ({ uri, fileName, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: fileName }),
     files: createDeviceFiles(),
+    notifier: createDeviceNotifier(),
+    promptPlatformSignIn,
     billing: null,
   };
 }

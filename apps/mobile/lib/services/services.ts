@@ -4,6 +4,8 @@ import type { Billing } from './billing';
 import type { DatePicker } from './datePicker';
 import type { FileServices } from './files';
 import type { DeviceLocale } from './locale';
+import type { Notifier } from './notifier';
+import type { PromptPlatformSignIn } from './platformSignIn';
 
 export interface SecureStore {
   getItemAsync(key: string): Promise<string | null>;
@@ -36,6 +38,8 @@ export interface Services {
   openSystemSettings: () => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
   files: FileServices;
+  notifier: Notifier;
+  promptPlatformSignIn: PromptPlatformSignIn;
   /** Null in a build that has no store. */
   billing: Billing | null;
 }

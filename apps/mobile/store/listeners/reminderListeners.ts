@@ -1,3 +1,43 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { clearReminders } from '@/lib/reminders/reconcileReminders';
+
+import { appForegrounded } from '../deviceSlice';
+import { requestReminderPermission, updateReminders } from '../reminderThunks';
+import { accountOpened, signedOut, userChanged } from '../sessionSlice';
+import { databaseChanged } from '../syncSlice';
 import type { StartListening } from '../types';
 
-export function addReminderListeners(_startListening: StartListening): void {}
+export function addReminderListeners(startListening: StartListening): void {
+  // Android allows a second prompt, which would otherwise follow a refusal at once.
+  let hasRequestedPermission = false;
+
+  startListening({
+    matcher: isAnyOf(accountOpened, appForegrounded, userChanged),
+    async effect(action, { dispatch }) {
+      await dispatch(updateReminders({ shouldRenew: accountOpened.match(action) }));
+    },
+  });
+
+  // The first due date prompts for permission, whether it was saved here or arrived by sync on a new phone.
+  startListening({
+    actionCreator: databaseChanged,
+    async effect({ payload: changedTypes }, { dispatch }) {
+      if (!changedTypes.includes('healthEvent') && !changedTypes.includes('horse')) return;
+      const status = await dispatch(updateReminders());
+      if (hasRequestedPermission || status?.permission !== 'undetermined' || status.reminders.length === 0)
+        return;
+      hasRequestedPermission = true;
+      await dispatch(requestReminderPermission());
+    },
+  });
+
+  // Reminders stay for as long as their records do. This also runs at a launch without an account, which
+  // completes a sign-out that was interrupted.
+  startListening({
+    actionCreator: signedOut,
+    async effect({ payload: { reason } }, { extra: { services } }) {
+      if (reason !== 'sessionExpired' && reason !== 'storageFailed') await clearReminders(services.notifier);
+    },
+  });
+}

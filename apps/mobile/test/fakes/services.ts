@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import type { DeviceLocale } from '@/lib/services/locale';
+import type { PromptPlatformSignIn } from '@/lib/services/platformSignIn';
 import type { Services, SharedFile } from '@/lib/services/services';
 
 import { createFakeFiles } from './files';
+import { FakeNotifier } from './notifier';
 import { FakeDisk } from './sqlite';
 
 export const TEST_LOCALE: DeviceLocale = {
@@ -47,6 +49,8 @@ export function createFakeServices() {
     openSystemSettings: jest.fn(async () => undefined),
     shareFile: jest.fn(async (_file: SharedFile) => undefined),
     files: createFakeFiles(),
+    notifier: new FakeNotifier(),
+    promptPlatformSignIn: jest.fn<ReturnType<PromptPlatformSignIn>, Parameters<PromptPlatformSignIn>>(),
     billing: null as Services['billing'],
   } satisfies Services;
 
