@@ -1,16 +1,12 @@
-import { RANGES } from '@hoofnote/domain/limits';
-import * as v from 'valibot';
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 
+import { ROUTES } from '@/constants/routes';
+import { signInSchema } from '@/lib/forms/accountForms';
 import { signIn } from '@/store/authThunks';
 
 import { type CredentialsForm, useCredentialsForm } from './useCredentialsForm';
 import { useAppSelector } from './useStore';
-
-const passwordSchema = v.pipe(
-  v.string(),
-  v.nonEmpty('Enter your password.'),
-  v.maxLength(RANGES.passwordLength.max, 'That’s too long to be your password.'),
-);
 
 const NOTICES = {
   sessionExpired: 'Please sign in again. Everything you logged is still on this phone.',
@@ -19,7 +15,18 @@ const NOTICES = {
     'Hoofnote couldn’t open your records. Check that this phone has free space, then sign in again.',
 };
 
-export function useSignInScreen(): CredentialsForm & { notice?: string } {
-  const { reason, email } = useAppSelector((state) => state.session.signedOutDetails);
-  return { ...useCredentialsForm(passwordSchema, signIn, email), notice: reason && NOTICES[reason] };
+interface SignInScreenState extends CredentialsForm {
+  notice?: string;
+  openPasswordReset: () => void;
+}
+
+export function useSignInScreen(): SignInScreenState {
+  const { reason, email: storedEmail } = useAppSelector((state) => state.session.signedOutDetails);
+  const form = useCredentialsForm(signInSchema, signIn, storedEmail);
+  const email = useWatch({ control: form.control, name: 'email' });
+  return {
+    ...form,
+    notice: reason && NOTICES[reason],
+    openPasswordReset: () => router.navigate(ROUTES.resetPassword({ email })),
+  };
 }

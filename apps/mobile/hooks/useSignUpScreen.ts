@@ -1,8 +1,8 @@
-import { newPasswordSchema } from '@/lib/forms/validators';
+import { signUpSchema } from '@/lib/forms/accountForms';
 import { signUp } from '@/store/authThunks';
 
 import { type CredentialsForm, useCredentialsForm } from './useCredentialsForm';
 
 export function useSignUpScreen(): CredentialsForm {
-  return useCredentialsForm(newPasswordSchema, signUp);
+  return useCredentialsForm(signUpSchema, signUp);
 }

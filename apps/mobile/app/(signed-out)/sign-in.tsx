@@ -3,20 +3,31 @@ import type { ReactElement } from 'react';
 
 import { AuthHero } from '@/components/auth/AuthHero';
 import { CredentialsCard } from '@/components/auth/CredentialsCard';
+import { PlatformSignInButtons } from '@/components/auth/PlatformSignInButtons';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Column } from '@/components/ui/Stack';
 import { ROUTES } from '@/constants/routes';
+import { SPACING } from '@/constants/theme';
 import { useSignInScreen } from '@/hooks/useSignInScreen';
 
 export default function SignInScreen(): ReactElement {
-  const { control, submission, notice } = useSignInScreen();
+  const { control, submission, notice, openPasswordReset } = useSignInScreen();
   return (
     <ScrollScreen>
       <AuthHero />
       {notice && <Notice tone="warning" text={notice} />}
-      <CredentialsCard control={control} submission={submission} submitLabel="Sign in" />
+      <CredentialsCard control={control} submission={submission} submitLabel="Sign in">
+        <Button
+          variant="text"
+          shape="pill"
+          label="Forgot password?"
+          onPress={openPasswordReset}
+          style={{ marginVertical: -SPACING.sm }}
+        />
+      </CredentialsCard>
+      <PlatformSignInButtons />
       <Button
         variant="text"
         label="New here? Create an account"

@@ -1,13 +1,14 @@
-import { RANGES } from '@hoofnote/domain/limits';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmailField } from '@/components/ui/fields/EmailField';
 import { PasswordField } from '@/components/ui/fields/PasswordField';
-import { Notice } from '@/components/ui/Notice';
 import type { CredentialsForm } from '@/hooks/useCredentialsForm';
 import { useField } from '@/hooks/useField';
+import { useNextField } from '@/hooks/useNextField';
+import { NEW_PASSWORD_HINT } from '@/lib/forms/accountForms';
+
+import { SubmitButton } from './SubmitButton';
 
 interface CredentialsCardProps extends CredentialsForm {
   submitLabel: string;
@@ -23,31 +24,20 @@ export function CredentialsCard({
   children,
 }: CredentialsCardProps): ReactElement {
   const email = useField(control, 'email');
-  const password = useField(control, 'password');
-  const passwordRef = useRef<{ focus: () => void } | null>(null);
+  const { previousProps, nextProps } = useNextField(useField(control, 'password'));
 
   return (
     <Card>
-      <EmailField
-        {...email}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current?.focus()}
-      />
+      <EmailField {...email} {...previousProps} />
       <PasswordField
-        {...password}
-        inputRef={(input) => {
-          passwordRef.current = input;
-          password.inputRef?.(input);
-        }}
+        {...nextProps}
         label="Password"
         isNew={isNewPassword}
-        hint={isNewPassword ? `At least ${RANGES.passwordLength.min} characters.` : undefined}
+        hint={isNewPassword ? NEW_PASSWORD_HINT : undefined}
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
       />
-      {submission.errorMessage && <Notice tone="error" text={submission.errorMessage} />}
-      <Button label={submitLabel} isBusy={submission.isSaving} onPress={submission.submit} />
+      <SubmitButton label={submitLabel} submission={submission} />
       {children}
     </Card>
   );

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column } from '@/components/ui/Stack';
+import type { ToneIcon } from '@/constants/icons';
+import { SPACING } from '@/constants/theme';
+
+/** Says what the card that it starts is for. */
+export function CardIntro({
+  title,
+  text,
+  ...icon
+}: ToneIcon & { title: string; text: string }): ReactElement {
+  return (
+    <Column gap="sm" style={{ alignItems: 'center', paddingVertical: SPACING.xs }}>
+      <IconTile {...icon} size={60} isRound />
+      <AppText variant="compactTitle" role="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText color="onSurfaceVariant" isCentered style={{ alignSelf: 'stretch' }}>
+        {text}
+      </AppText>
+    </Column>
+  );
+}
