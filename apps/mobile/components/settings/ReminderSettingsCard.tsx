@@ -1,0 +1,57 @@
+import type { User } from '@hoofnote/domain/records';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { SwitchField } from '@/components/ui/fields/SwitchField';
+import type { Option } from '@/components/ui/option';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
+import { useUser } from '@/hooks/useUser';
+
+import { ChoiceField } from './ChoiceField';
+import { HourField } from './HourField';
+
+const LEAD_TIME_OPTIONS: Option<User['reminderLeadDays']>[] = [
+  { value: 0, label: 'Same day' },
+  { value: 1, label: '1 day' },
+  { value: 3, label: '3 days' },
+  { value: 7, label: '7 days' },
+];
+
+export function ReminderSettingsCard(): ReactElement {
+  const user = useUser();
+  const changeSettings = useChangeSettings();
+  return (
+    <Card>
+      <SwitchField
+        label="Remind me"
+        hint="When the farrier, a vaccine or other care is due"
+        value={user.reminderEnabled}
+        onChange={(reminderEnabled) => changeSettings({ reminderEnabled })}
+      />
+      {user.reminderEnabled && (
+        <>
+          <Divider />
+          <ChoiceField
+            label="How far ahead"
+            options={LEAD_TIME_OPTIONS}
+            value={user.reminderLeadDays}
+            onChange={(reminderLeadDays) => changeSettings({ reminderLeadDays })}
+          />
+          <HourField
+            label="Time of day"
+            value={user.reminderHour}
+            onChange={(reminderHour) => changeSettings({ reminderHour })}
+          />
+          <Divider />
+          <SwitchField
+            label="Remind me if overdue"
+            hint="The day after, then weekly, three times at most"
+            value={user.overdueReminderEnabled}
+            onChange={(overdueReminderEnabled) => changeSettings({ overdueReminderEnabled })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
