@@ -9,7 +9,7 @@ const STARTUP_TIMEOUT_MS = 120_000;
 
 export interface TemporaryApi {
   url: string;
-  stop: () => Promise<void>;
+  stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
 function isHealthy(url: string): Promise<boolean> {
@@ -19,20 +19,28 @@ function isHealthy(url: string): Promise<boolean> {
   );
 }
 
-export async function startTemporaryApi(): Promise<TemporaryApi> {
-  const port = await getPort({ host: '127.0.0.1' });
-  const url = `http://127.0.0.1:${port}`;
-  const python = execFileSync('poetry', ['-C', 'apps/api', 'env', 'info', '--executable'], {
+export function getPythonPath(): string {
+  return execFileSync('poetry', ['-C', 'apps/api', 'env', 'info', '--executable'], {
     encoding: 'utf8',
   }).trim();
-  const server = spawn(python, ['-m', 'dev.serve', '--temporary', '--port', String(port)], {
+}
+
+/** Runs Python with `pythonArguments`, and resolves once the API answers on `port`. */
+export async function startApiProcess(
+  pythonArguments: string[],
+  port: number,
+  env = process.env,
+): Promise<TemporaryApi> {
+  const url = `http://127.0.0.1:${port}`;
+  const server = spawn(getPythonPath(), pythonArguments, {
     cwd: 'apps/api',
+    env,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exited = once(server, 'exit');
 
-  async function stop(): Promise<void> {
-    server.kill();
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+    server.kill(signal);
     await exited;
   }
 
@@ -45,4 +53,9 @@ export async function startTemporaryApi(): Promise<TemporaryApi> {
     await sleep(100);
   }
   return { url, stop };
+}
+
+export async function startTemporaryApi(): Promise<TemporaryApi> {
+  const port = await getPort({ host: '127.0.0.1' });
+  return startApiProcess(['-m', 'dev.serve', '--temporary', '--port', String(port)], port);
 }

@@ -27,19 +27,32 @@ export class TestAccount {
   readonly email: string;
   readonly password = TEST_PASSWORD;
 
-  private constructor(readonly session: Session) {
-    this.api = createApiClient({ baseUrl: getTestApiUrl(), fetch, token: session.token });
+  private constructor(
+    readonly session: Session,
+    readonly apiUrl: string,
+  ) {
+    this.api = createApiClient({ baseUrl: apiUrl, fetch, token: session.token });
     this.email = session.user.email;
   }
 
-  static async create({ isPro = false } = {}): Promise<TestAccount> {
+  static async create({ isPro = false, apiUrl = getTestApiUrl() } = {}): Promise<TestAccount> {
     const body = { email: `rider-${randomUUID().slice(0, 8)}@example.com`, password: TEST_PASSWORD };
-    const api = createApiClient({ baseUrl: getTestApiUrl(), fetch });
+    const api = createApiClient({ baseUrl: apiUrl, fetch });
     const account = new TestAccount(
       await sendRequest((signal) => api.POST('/auth/signup', { body, signal })),
+      apiUrl,
     );
     if (isPro) await account.purchasePro();
     return account;
+  }
+
+  /** Starts another session, as signing in on another phone does. */
+  async signInAgain(): Promise<TestAccount> {
+    const body = { email: this.email, password: this.password };
+    return new TestAccount(
+      await sendRequest((signal) => this.api.POST('/auth/login', { body, signal })),
+      this.apiUrl,
+    );
   }
 
   async purchasePro(): Promise<void> {

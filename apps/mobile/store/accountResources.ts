@@ -3,7 +3,6 @@ import { type ApiClient, createApiClient } from '@hoofnote/api-client';
 import type { User } from '@hoofnote/domain/records';
 
 import type { Database } from '@/lib/database/database';
-import { clearRefusals } from '@/lib/database/outbox';
 import type { Services } from '@/lib/services/services';
 import { SyncEngine } from '@/lib/sync/syncEngine';
 import { createSyncTransport } from '@/lib/sync/transport';
@@ -28,11 +27,9 @@ export function connectWithToken(
 
 export function openAccount(database: Database, user: User, token: string): AppThunk {
   return async (dispatch, _getState, context) => {
-    // A new version of the app or of the server may accept what was refused before.
-    await clearRefusals(database);
     const transport = createSyncTransport((): ApiClient => account.api);
     const syncEngine = new SyncEngine(
-      { database, transport, getDeviceTime: () => new Date() },
+      { database, transport, getDeviceTime: () => new Date(), createId: context.services.createId },
       createSyncObserver(dispatch),
     );
     const account = {

@@ -2,7 +2,7 @@ import { RECORD_TYPES, type RecordType, type Settings } from '@hoofnote/domain/r
 
 import { type RecordChange, saveChanges } from '@/lib/database/changes';
 import type { Database } from '@/lib/database/database';
-import { clearRefusals, type OutboxWrite } from '@/lib/database/outbox';
+import type { OutboxWrite } from '@/lib/database/outbox';
 import { discardWrites } from '@/lib/database/refusals';
 import { saveSettings } from '@/lib/database/user';
 
@@ -41,7 +41,7 @@ export function changeSettings(settings: Settings): AppThunk {
 }
 
 export function retryRefusedWrites(): AppThunk {
-  return writeLocally([], (database) => clearRefusals(database));
+  return (_dispatch, _getState, context) => requireAccount(context).syncEngine.retryRefusals();
 }
 
 export function discardRefusedWrite(write: OutboxWrite): AppThunk {

@@ -1,12 +1,18 @@
 /** Single values of an account, stored as JSON. */
-import type { User } from '@hoofnote/domain/records';
+import type { Settings, User } from '@hoofnote/domain/records';
 
 import type { Sql } from './database';
 
 interface AppState {
   /** The server's user, with the settings that are still in the outbox applied. */
   user: User;
+  /** The same without them, for discarding a refused setting. */
+  serverUser: User;
+  /** Settings that this phone changed last, for sending them again to a server restored from a backup. */
+  acknowledgedSettings: Settings;
   cursor: string;
+  /** The outbox waits while a pull from the start determines which records the server lacks. */
+  isReconciling: boolean;
   /** Server time minus device time. */
   clockOffsetMs: number;
   lastSyncedAt: string;

@@ -38,7 +38,14 @@ const CREATE_TABLES = `
   CREATE INDEX health_events_by_type ON health_events (type, date, createdAt, id);
   CREATE INDEX health_events_by_provider ON health_events (providerId, date, createdAt, id);
 
-  -- open_follow_ups caches a result per series. The triggers record which series need it computed again.
+  -- These two find the few events that decide a series' open follow-ups, however long the series is.
+  CREATE INDEX health_events_by_kind ON health_events
+    (horseId, type, coalesce(vaccineName, ''), completesFollowUp, nextDueDate IS NULL, date);
+  CREATE INDEX health_events_with_follow_up ON health_events
+    (horseId, type, coalesce(vaccineName, ''), max(date, nextDueDate))
+    WHERE nextDueDate IS NOT NULL AND NOT followUpDone;
+
+  -- open_follow_ups caches a result per horse and type. The triggers record which need it computed again.
   CREATE TABLE open_follow_ups (horseId TEXT, type TEXT, eventId TEXT, PRIMARY KEY (horseId, type, eventId));
   CREATE TABLE stale_series (horseId TEXT, type TEXT, PRIMARY KEY (horseId, type));
   CREATE TRIGGER mark_series_on_insert AFTER INSERT ON health_events BEGIN
@@ -53,9 +60,12 @@ const CREATE_TABLES = `
 
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT, target TEXT NOT NULL, targetId TEXT NOT NULL, parentId TEXT,
-    payload TEXT, clockOffsetMs INTEGER NOT NULL DEFAULT 0, previousUpdatedAt TEXT, refusal TEXT
+    payload TEXT, clockOffsetMs INTEGER NOT NULL DEFAULT 0, previousUpdatedAt TEXT, refusal TEXT,
+    isRequeued INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX outbox_by_target ON outbox (targetId, sequence);
+  CREATE INDEX outbox_by_parent ON outbox (parentId);
+  CREATE INDEX outbox_settings ON outbox (sequence) WHERE target = 'setting';
   CREATE INDEX outbox_refused ON outbox (refusal) WHERE refusal IS NOT NULL;
 
   -- The server's version of each record that has outbox entries, for discarding a refused edit.

@@ -21,6 +21,9 @@ export type OutboxEntry = OutboxWrite & TimestampBasis & { sequence: number; ref
 export const IS_BLOCKED = `(entry.refusal IS NOT NULL OR EXISTS (
   SELECT 1 FROM outbox parent WHERE parent.targetId = entry.parentId AND parent.refusal IS NOT NULL))`;
 
+const IS_SUPERSEDED = `EXISTS (
+  SELECT 1 FROM outbox later WHERE later.targetId = outbox.targetId AND later.sequence > outbox.sequence)`;
+
 export async function selectEntries(
   sql: Sql,
   clause: string,
@@ -87,20 +90,26 @@ export async function removeTargets(sql: Sql, targetIds: string[]): Promise<void
 }
 
 /**
- * Prepares the removal of a horse: drops its children's entries that a later entry supersedes, and returns the
- * rest. A child that has since moved to another horse then no longer depends on `horseId`.
+ * Drops the entries of a horse's children that a later entry supersedes, and returns the rest. A child that has since
+ * moved to another horse then no longer depends on `horseId`.
  */
 export async function detachChildEntries(sql: Sql, horseId: string): Promise<OutboxEntry[]> {
-  await sql.query(
-    `DELETE FROM outbox WHERE parentId = ?
-     AND EXISTS (SELECT 1 FROM outbox later WHERE later.targetId = outbox.targetId AND later.sequence > outbox.sequence)`,
-    [horseId],
-  );
+  await sql.query(`DELETE FROM outbox WHERE parentId = ? AND ${IS_SUPERSEDED}`, [horseId]);
   return selectEntries(sql, 'WHERE parentId = ?', [horseId]);
 }
 
-export async function markRefused(sql: Sql, sequence: number, refusal: ErrorCode): Promise<void> {
+/**
+ * Blocks `entry`. If its target was edited or deleted since, the later entry replaces it instead, as it would have
+ * had the refusal come first. The same goes for the entries of a blocked horse's children.
+ */
+export async function markRefused(
+  sql: Sql,
+  { sequence, targetId }: Pick<OutboxEntry, 'sequence' | 'targetId'>,
+  refusal: ErrorCode,
+): Promise<void> {
   await sql.query('UPDATE outbox SET refusal = ? WHERE sequence = ?', [refusal, sequence]);
+  await sql.query(`DELETE FROM outbox WHERE sequence = ? AND ${IS_SUPERSEDED}`, [sequence]);
+  await detachChildEntries(sql, targetId);
 }
 
 /** Makes refused entries eligible again: those refused with `code`, or all of them. */

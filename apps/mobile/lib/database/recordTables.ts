@@ -25,6 +25,15 @@ export function buildSelectList(type: RecordType): string {
     .join(', ');
 }
 
+/** An SQL expression for a row of `type` as a JSON record. */
+export function buildJsonRecord(type: RecordType): string {
+  const pairs = listColumns(type).map((column) => {
+    const value = BOOLEAN_COLUMNS.includes(column) ? `json(iif(${column}, 'true', 'false'))` : column;
+    return `'${column}', ${value}`;
+  });
+  return `json_object(${pairs.join(', ')})`;
+}
+
 /** Runs a query whose rows hold record columns, and converts SQLite's 0 and 1 to booleans. */
 export async function queryRecords<Row>(sql: Sql, source: string, parameters?: SqlValue[]): Promise<Row[]> {
   const rows = await sql.query<Record<string, unknown>>(source, parameters);

@@ -1,16 +1,11 @@
 /** Records that the server refused, and the way out of a refusal. */
 import type { ErrorCode } from '@hoofnote/api-client';
 
+import { readAppState } from './appState';
 import type { Database, Sql } from './database';
-import {
-  detachChildEntries,
-  getServerVersion,
-  IS_BLOCKED,
-  type OutboxWrite,
-  removeTargets,
-  selectEntries,
-} from './outbox';
-import { getRecord, removeRecords, storeRecords } from './recordTables';
+import { detachChildEntries, getServerVersion, hasEntries, type OutboxWrite, removeTargets } from './outbox';
+import { removeRecords, storeRecords } from './recordTables';
+import { storeServerUser } from './user';
 
 export type RefusedWrite = OutboxWrite & {
   refusal: ErrorCode;
@@ -27,35 +22,46 @@ export interface OutboxSummary {
 }
 
 export async function getOutboxSummary(sql: Sql): Promise<OutboxSummary> {
-  const targets = await sql.query<{ targetId: string; isBlocked: number }>(
-    `SELECT targetId, max(${IS_BLOCKED}) AS isBlocked FROM outbox entry GROUP BY targetId`,
+  const [total] = await sql.query<{ count: number }>('SELECT count(DISTINCT targetId) AS count FROM outbox');
+  const blockedTargets = await sql.query<{ targetId: string }>(
+    `WITH refused AS (SELECT targetId FROM outbox WHERE refusal IS NOT NULL)
+     SELECT targetId FROM refused UNION SELECT targetId FROM outbox WHERE parentId IN refused`,
   );
-  return {
-    unsyncedCount: targets.length,
-    blockedIds: targets.filter((target) => target.isBlocked).map((target) => target.targetId),
-  };
+  return { unsyncedCount: total?.count ?? 0, blockedIds: blockedTargets.map((target) => target.targetId) };
 }
 
 export async function listRefusedWrites(sql: Sql): Promise<RefusedWrite[]> {
-  const entries = await selectEntries(sql, 'WHERE refusal IS NOT NULL ORDER BY sequence');
-  return Promise.all(
-    entries.map(async (entry) => ({
-      ...entry,
-      ...(entry.target !== 'setting' && { payload: await getRecord(sql, entry.target, entry.targetId) }),
-      isNew: entry.target !== 'setting' && (await getServerVersion(sql, entry.targetId)) === null,
-      heldBackCount: (await selectEntries(sql, 'WHERE parentId = ? GROUP BY targetId', [entry.targetId]))
-        .length,
-    })) as Promise<RefusedWrite>[],
+  const rows = await sql.query<
+    Omit<RefusedWrite, 'payload' | 'isNew'> & { payload: string | null; isNew: number }
+  >(
+    `SELECT target, targetId, payload, refusal,
+       target != 'setting' AND targetId NOT IN (SELECT id FROM server_versions) AS isNew,
+       (SELECT count(DISTINCT targetId) FROM outbox WHERE parentId = entry.targetId) AS heldBackCount
+     FROM outbox entry WHERE refusal IS NOT NULL ORDER BY sequence`,
+  );
+  return rows.map(
+    (row) =>
+      ({
+        ...row,
+        payload: JSON.parse(row.payload ?? 'null') as unknown,
+        isNew: row.isNew === 1,
+      }) as RefusedWrite,
   );
 }
 
 type WriteTarget = Pick<OutboxWrite, 'target' | 'targetId'>;
 
+async function restoreServerUser(sql: Sql): Promise<void> {
+  const serverUser = await readAppState(sql, 'serverUser');
+  if (serverUser) await storeServerUser(sql, serverUser);
+}
+
 async function restoreServerVersion(sql: Sql, { target, targetId }: WriteTarget): Promise<void> {
+  // A retry may have been accepted while the user was confirming.
+  if (!(await hasEntries(sql, targetId))) return;
   const serverVersion = await getServerVersion(sql, targetId);
   await removeTargets(sql, [targetId]);
-  // The next pull restores a setting.
-  if (target === 'setting') return;
+  if (target === 'setting') return restoreServerUser(sql);
   await sql.query('DELETE FROM tombstones WHERE id = ?', [targetId]);
   if (serverVersion) return storeRecords(sql, target, [serverVersion]);
   await removeRecords(sql, target, [targetId]);

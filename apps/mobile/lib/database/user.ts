@@ -16,6 +16,7 @@ export async function storeServerUser(sql: Sql, user: User): Promise<void> {
   if (previousUser?.proExpiresAt !== user.proExpiresAt) await clearRefusals(sql, 'plan_limit_reached');
   const entries = await selectEntries(sql, "WHERE target = 'setting' ORDER BY sequence");
   const pendingSettings = Object.assign({}, ...entries.map((entry) => entry.payload)) as Settings;
+  await writeAppState(sql, 'serverUser', user);
   await writeAppState(sql, 'user', { ...user, ...pendingSettings });
 }
 

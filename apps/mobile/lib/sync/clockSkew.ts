@@ -2,7 +2,7 @@ import type { AnyRecord } from '@hoofnote/domain/records';
 
 import { writeAppState } from '../database/appState';
 import type { Database, Sql } from '../database/database';
-import { selectEntries } from '../database/outbox';
+import { getServerVersion, type OutboxEntry, selectEntries } from '../database/outbox';
 import { TABLE_NAMES } from '../database/recordTables';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
@@ -34,14 +34,32 @@ function shiftRecord(
   };
 }
 
-/** Measures the clock offset and rewrites every pending timestamp with it, in one transaction. */
+/** The `updatedAt` that `entry` must stay after. One that is itself skewed belonged to an entry since replaced. */
+async function getPreviousUpdatedAt(sql: Sql, entry: OutboxEntry, serverTime: Date): Promise<string | null> {
+  const { previousUpdatedAt, targetId } = entry;
+  const isSkewed =
+    previousUpdatedAt !== null && Date.parse(previousUpdatedAt) > serverTime.getTime() + MAX_CLOCK_SKEW_MS;
+  return isSkewed ? ((await getServerVersion(sql, targetId))?.updatedAt ?? null) : previousUpdatedAt;
+}
+
+/**
+ * Measures the clock offset and rewrites the pending timestamps with it, in one transaction. Those in the past are
+ * left alone: they may date from before the clock went wrong.
+ */
 export function correctClockSkew(database: Database, serverTime: Date, deviceTime: Date): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const clockOffsetMs = await storeClockOffset(transaction, serverTime, deviceTime);
+    const entries = await selectEntries(
+      transaction,
+      "WHERE max(payload ->> 'createdAt', payload ->> 'updatedAt') > ? ORDER BY sequence",
+      [serverTime.toISOString()],
+    );
     const latestUpdatedAtById = new Map<string, string>();
-    for (const entry of await selectEntries(transaction, 'ORDER BY sequence')) {
+    for (const entry of entries) {
       if (entry.target === 'setting' || !entry.payload) continue;
-      const previousUpdatedAt = latestUpdatedAtById.get(entry.targetId) ?? entry.previousUpdatedAt;
+      const previousUpdatedAt =
+        latestUpdatedAtById.get(entry.targetId) ??
+        (await getPreviousUpdatedAt(transaction, entry, serverTime));
       const record = shiftRecord(
         entry.payload,
         clockOffsetMs - entry.clockOffsetMs,

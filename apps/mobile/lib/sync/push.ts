@@ -5,6 +5,8 @@ import type { Sql } from '../database/database';
 import { hasEntries, markRefused, type OutboxEntry, removeEntry, removeTargets } from '../database/outbox';
 import { storeServerUser } from '../database/user';
 import { correctClockSkew } from './clockSkew';
+import { preserveMovedChildren } from './movedChildren';
+import { rememberSettings } from './reconcile';
 import { applyServerRecords } from './serverRecords';
 import type { SyncContext } from './syncContext';
 import type { ServerRecord } from './transport';
@@ -21,15 +23,21 @@ async function acknowledgeRecord(
   if (!(await hasEntries(sql, winner.id))) await removeTargets(sql, [winner.id]);
 }
 
-async function sendEntry({ database, transport }: SyncContext, entry: OutboxEntry): Promise<void> {
+export function isHorseDelete({ target, payload }: OutboxEntry): boolean {
+  return target === 'horse' && payload === null;
+}
+
+async function sendEntry({ database, transport, createId }: SyncContext, entry: OutboxEntry): Promise<void> {
   if (entry.target === 'setting') {
     const user = await transport.patchSettings(entry.payload);
     return database.runTransaction(async (transaction) => {
       await removeEntry(transaction, entry.sequence);
       await storeServerUser(transaction, user);
+      await rememberSettings(transaction, entry.payload);
     });
   }
   const { sequence, target, targetId, payload } = entry;
+  if (isHorseDelete(entry)) await preserveMovedChildren(database, targetId, createId);
   const winner: ServerRecord = payload
     ? await transport.putRecord(target, payload)
     : await transport.deleteRecord(target, targetId).then(() => ({ id: targetId, deleted: true }));
@@ -42,7 +50,9 @@ export async function pushEntry(context: SyncContext, entry: OutboxEntry): Promi
     await sendEntry(context, entry);
   } catch (error) {
     const failure = error instanceof ApiError ? error.failure : null;
-    if (failure?.kind === 'refused') return markRefused(context.database, entry.sequence, failure.code);
+    if (failure?.kind === 'refused') {
+      return context.database.runTransaction((transaction) => markRefused(transaction, entry, failure.code));
+    }
     if (failure?.kind !== 'clockSkew') throw error;
     await correctClockSkew(context.database, new Date(failure.serverTime), context.getDeviceTime());
   }

@@ -19,12 +19,12 @@ async function applyTombstones(sql: Sql, type: RecordType, ids: string[]): Promi
   await replaceWithTombstones(sql, type, ids);
   await removeTargets(sql, ids);
   await clearRefusals(sql, 'plan_limit_reached');
-  if (type === 'horse') await clearRefusals(sql, 'parent_missing');
 }
 
 /** Stores `records` from the server. One that has outbox entries keeps its local row. */
 export async function applyServerRecords(sql: Sql, type: RecordType, records: ServerRecord[]): Promise<void> {
   if (records.length === 0) return;
+  if (type === 'horse') await clearRefusals(sql, 'parent_missing');
   const liveRecords = records.filter((record) => !record.deleted);
   const pendingIds = await findPendingIds(
     sql,

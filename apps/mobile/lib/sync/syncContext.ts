@@ -5,4 +5,5 @@ export interface SyncContext {
   database: Database;
   transport: SyncTransport;
   getDeviceTime: () => Date;
+  createId: () => string;
 }

@@ -1,10 +1,11 @@
 import { ApiError } from '@hoofnote/api-client';
-import type { RecordType } from '@hoofnote/domain/records';
+import { RECORD_TYPES, type RecordType } from '@hoofnote/domain/records';
 
-import { getNextEntry } from '../database/outbox';
+import { readAppState } from '../database/appState';
+import { clearRefusals, getNextEntry, type OutboxEntry } from '../database/outbox';
 import { getRetryDelayMs } from './backoff';
 import { pullPage } from './pull';
-import { pushEntry } from './push';
+import { isHorseDelete, pushEntry } from './push';
 import type { SyncContext } from './syncContext';
 
 export type SyncStatus =
@@ -24,11 +25,19 @@ function getFailureStatus(error: unknown): SyncStatus {
   return { phase: kind === 'sessionExpired' || kind === 'accountDeleted' ? kind : 'unreachable' };
 }
 
+function listChangedTypes(entry: OutboxEntry): RecordType[] {
+  if (isHorseDelete(entry)) return [...RECORD_TYPES];
+  return entry.target === 'setting' ? [] : [entry.target];
+}
+
 /** Pushes the outbox and pulls changes, one request at a time, and retries with backoff. */
 export class SyncEngine {
   private activeRun: Promise<void> | null = null;
   private isRequested = false;
   private isStopped = false;
+  /** True at the start, because a new version of the app or of the server may accept what was refused. */
+  private shouldRetryRefusals = true;
+  private hasPulledInRun = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -46,6 +55,12 @@ export class SyncEngine {
     return this.activeRun;
   }
 
+  /** Sends refused entries again once the server answers. Until then they keep their reason. */
+  retryRefusals(): Promise<void> {
+    this.shouldRetryRefusals = true;
+    return this.requestSync();
+  }
+
   /** No request starts after this call. One in flight is safe to abandon, since its entry stays queued. */
   stop(): void {
     this.isStopped = true;
@@ -54,37 +69,51 @@ export class SyncEngine {
 
   private async run(): Promise<void> {
     this.observer.onStatus({ phase: 'syncing', progress: null });
-    let status: SyncStatus = { phase: 'idle' };
-    try {
-      while (this.isRequested && !this.isStopped) {
-        this.isRequested = false;
-        await this.pushOutbox();
-        if (!this.isStopped) await this.pullNextPage();
-      }
-      this.failureCount = 0;
-    } catch (error) {
-      status = getFailureStatus(error);
-    }
+    this.hasPulledInRun = false;
+    let status: SyncStatus;
+    // A request made during a failing round, such as on reconnect, gets its own round without the backoff.
+    do {
+      this.isRequested = false;
+      status = await this.runRound();
+    } while (this.isRequested && !this.isStopped);
     this.activeRun = null;
     if (this.isStopped) return;
     if (status.phase === 'unreachable' || status.phase === 'storageFailed') this.scheduleRetry();
     this.observer.onStatus(status);
   }
 
-  private async pushOutbox(): Promise<void> {
-    let entry = await getNextEntry(this.context.database);
-    while (entry && !this.isStopped) {
-      await pushEntry(this.context, entry);
-      this.observer.onChange(entry.target === 'setting' ? [] : [entry.target]);
-      entry = await getNextEntry(this.context.database);
+  /** One page per round, so that a save made during a long download is uploaded between two pages. */
+  private async runRound(): Promise<SyncStatus> {
+    try {
+      await this.pushOutbox();
+      if (!this.isStopped) await this.pullNextPage();
+      this.failureCount = 0;
+      return { phase: 'idle' };
+    } catch (error) {
+      return getFailureStatus(error);
     }
   }
 
-  /** One page per round, so that a save made during a long download is uploaded between two pages. */
+  private async pushOutbox(): Promise<void> {
+    const { database } = this.context;
+    if (await readAppState(database, 'isReconciling')) return;
+    let entry = await getNextEntry(database);
+    while (entry && !this.isStopped) {
+      // A restored server would cascade to children that have since moved. Only a pull reveals the restore.
+      if (isHorseDelete(entry) && !this.hasPulledInRun) return;
+      await pushEntry(this.context, entry);
+      this.observer.onChange(listChangedTypes(entry));
+      entry = await getNextEntry(database);
+    }
+  }
+
   private async pullNextPage(): Promise<void> {
     const { changedTypes, hasMore, progress } = await pullPage(this.context);
+    this.hasPulledInRun = true;
     this.observer.onChange(changedTypes);
     if (hasMore) this.observer.onStatus({ phase: 'syncing', progress });
+    if (this.shouldRetryRefusals) await clearRefusals(this.context.database);
+    this.shouldRetryRefusals = false;
     // A page can unblock entries, by a delete that frees a slot or by an upgrade.
     if (hasMore || (await getNextEntry(this.context.database))) this.isRequested = true;
   }

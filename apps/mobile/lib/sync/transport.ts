@@ -1,6 +1,9 @@
 import { type ApiClient, type components, RECORD_PATHS, sendRequest } from '@hoofnote/api-client';
 import type { AnyRecord, RecordType, Settings, User } from '@hoofnote/domain/records';
 
+/** A full page is about half a megabyte, which takes a while on a weak signal. */
+const PAGE_TIMEOUT_MS = 60_000;
+
 export type SyncPage = components['schemas']['SyncPage'];
 export type ServerRecord = (AnyRecord & { deleted: false }) | components['schemas']['Tombstone'];
 
@@ -23,6 +26,9 @@ export function createSyncTransport(getApi: () => ApiClient): SyncTransport {
       sendRequest((signal) => getApi().DELETE(RECORD_PATHS[type], { params: { path: { id } }, signal })),
     patchSettings: (body) => sendRequest((signal) => getApi().PATCH('/account', { body, signal })),
     getPage: (cursor) =>
-      sendRequest((signal) => getApi().GET('/sync', { params: { query: { since: cursor ?? '' } }, signal })),
+      sendRequest(
+        (signal) => getApi().GET('/sync', { params: { query: { since: cursor ?? '' } }, signal }),
+        PAGE_TIMEOUT_MS,
+      ),
   };
 }

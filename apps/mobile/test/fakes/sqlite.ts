@@ -52,4 +52,10 @@ export class FakeDisk {
   deleteDatabase = async (name: string) => {
     this.databases.delete(name);
   };
+
+  /** Frees SQLite's memory, which garbage collection does not. */
+  deleteDatabases() {
+    for (const database of this.databases.values()) database.close();
+    this.databases.clear();
+  }
 }
