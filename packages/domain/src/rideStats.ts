@@ -56,8 +56,9 @@ export function getRatingDifference(totals: RideTotals, baseline: RideTotals): n
   return roundToDecimals(getAverageRating(totals) - getAverageRating(baseline), 1);
 }
 
+/** To two decimals, so that one ride in a bucket of a year is not rounded to none. */
 export function getRidesPerWeek({ rideCount, weekCount }: WeekBucket & RideTotals): number {
-  return roundToDecimals(rideCount / weekCount, 1);
+  return roundToDecimals(rideCount / weekCount, 2);
 }
 
 export interface DisciplineShare {

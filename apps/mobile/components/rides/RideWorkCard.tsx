@@ -9,12 +9,14 @@ import { Row } from '@/components/ui/Stack';
 import { useField } from '@/hooks/useField';
 import type { RideControl } from '@/hooks/useRideForm';
 import { LISTED_DISCIPLINES } from '@/lib/forms/rideForm';
+import { useListRecentDisciplinesQuery } from '@/store/queries/rideQueries';
 
 const COMMON_DURATIONS = ['30', '45', '60', '90'];
 
 export function RideWorkCard({ control }: { control: RideControl }): ReactElement {
   const duration = useField(control, 'durationMin');
   const discipline = useField(control, 'discipline');
+  const { data: recentDisciplines = [] } = useListRecentDisciplinesQuery();
   const [isOther, setIsOther] = useState(!COMMON_DURATIONS.includes(duration.value));
 
   function selectDuration(minutes: string): void {
@@ -48,7 +50,11 @@ export function RideWorkCard({ control }: { control: RideControl }): ReactElemen
           />
         )}
       </Field>
-      <SuggestionField {...discipline} label="Discipline" suggestions={LISTED_DISCIPLINES} />
+      <SuggestionField
+        {...discipline}
+        label="Discipline"
+        suggestions={[...recentDisciplines, ...LISTED_DISCIPLINES]}
+      />
     </Card>
   );
 }

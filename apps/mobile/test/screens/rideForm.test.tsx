@@ -91,3 +91,20 @@ test('a failed write is shown, and the form keeps what was typed', async () => {
   expect(screen.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Soft in the bridle')).toBeOnTheScreen();
 });
+
+test('recent disciplines come first, each in its latest spelling', async () => {
+  const phone = await createPhone();
+  const horseId = await phone.addRecord('horse');
+  for (const [index, discipline] of ['hack ', 'Polocrosse', 'hack', 'Hack'].entries())
+    await phone.addRecord('ride', { horseId, discipline, startedAt: `2027-04-0${index + 1}T09:00:00Z` });
+  await renderApp(phone, '/ride-form');
+  await press(/^Discipline: /);
+  const options = screen.getAllByLabelText(/^(hack ?|Polocrosse|Flatwork)$/i, {
+    includeHiddenElements: true,
+  });
+  expect(options.map((option) => option.props.accessibilityLabel)).toEqual([
+    'Hack',
+    'Polocrosse',
+    'Flatwork',
+  ]);
+});

@@ -2,32 +2,40 @@ import type { ReactElement } from 'react';
 
 import { TabScreen } from '@/components/app/TabScreen';
 import { buildRideSections } from '@/components/rides/buildRideSections';
-import { Button } from '@/components/ui/Button';
+import { HorseFilterChips } from '@/components/rides/HorseFilterChips';
+import { NoRidesState } from '@/components/rides/NoRidesState';
+import { RidesHeader } from '@/components/rides/RidesHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { TabHeader } from '@/components/ui/TabHeader';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { useLogActions } from '@/hooks/useLogActions';
-import { usePagedRows } from '@/hooks/usePagedRows';
+import { useRidesScreen } from '@/hooks/useRidesScreen';
 import { useToday } from '@/hooks/useToday';
-import { useListRidesInfiniteQuery } from '@/store/queries/recordQueries';
 
 export default function RidesScreen(): ReactElement {
   const today = useToday();
-  const { logRide } = useLogActions();
-  const query = useListRidesInfiniteQuery({});
-  const { rows, loadMore } = usePagedRows(query);
+  const screen = useRidesScreen();
+  const { logRide } = useLogActions(screen.horseFilter.horseId);
+  const noMatches = (
+    <EmptyState
+      icon="magnify"
+      title="No rides match"
+      message="Try another horse or fewer words."
+      action={{ variant: 'tonal', label: 'Show all rides', onPress: screen.clearFilters }}
+    />
+  );
   return (
     <TabScreen
-      query={query}
-      items={buildRideSections(rows, today, { hasMore: query.hasNextPage })}
-      onEndReached={loadMore}
-      empty={
-        <EmptyState icon="horse-human" title="No rides yet" message="Your rides appear here, week by week." />
-      }
+      query={screen.query}
+      items={buildRideSections(screen.rides, today, { hasMore: screen.hasMore })}
+      onEndReached={screen.loadMore}
+      empty={screen.isFiltered ? noMatches : <NoRidesState />}
     >
-      <TabHeader
-        title="Rides"
-        actions={<Button variant="accent" shape="circle" icon="plus" label="Log ride" onPress={logRide} />}
-      />
+      <RidesHeader summary={screen.monthSummary} onLogRide={logRide} />
+      {(screen.hasRides || screen.isFiltered) && (
+        <FilterBar searchLabel="Search rides" search={screen.search} onChangeSearch={screen.changeSearch}>
+          <HorseFilterChips {...screen.horseFilter} />
+        </FilterBar>
+      )}
     </TabScreen>
   );
 }

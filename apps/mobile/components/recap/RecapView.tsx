@@ -1,0 +1,50 @@
+import { type ReactElement, useRef } from 'react';
+import type { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useRecapScreen } from '@/hooks/useRecapScreen';
+
+import { RecapCard } from './RecapCard';
+
+export function RecapView({ title }: { title: string }): ReactElement {
+  const cardRef = useRef<View>(null);
+  const { query, years, year, selectYear, recap, share, isSharing, hasShareFailed } = useRecapScreen(cardRef);
+  const footer = recap && !query.isError && (
+    <>
+      {hasShareFailed && <Notice tone="error" text="Couldn’t share the card. Try again." />}
+      <Button icon="export-variant" label="Share" isBusy={isSharing} onPress={share} />
+    </>
+  );
+  return (
+    <ScrollScreen header={<ScreenHeader title={title} />} footer={footer}>
+      <ChipScroller>
+        {years.map((option) => (
+          <Chip
+            key={option}
+            label={String(option)}
+            isSelected={option === year}
+            onPress={() => selectYear(option)}
+          />
+        ))}
+      </ChipScroller>
+      <QueryContent query={query}>
+        {recap ? (
+          <RecapCard ref={cardRef} recap={recap} />
+        ) : (
+          <EmptyState
+            icon="horse-human"
+            title="No rides this year"
+            message={`Rides dated ${year} will fill this card. Log one, or pick another year.`}
+          />
+        )}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}

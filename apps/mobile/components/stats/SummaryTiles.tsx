@@ -1,0 +1,31 @@
+import { formatAverageRating, getAverageDuration, type RideStats } from '@hoofnote/domain/rideStats';
+import { formatCount } from '@hoofnote/domain/text';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
+
+import { Figure, type FigureProps } from './Figure';
+
+export function SummaryTiles({ totals, streakWeekCount }: RideStats): ReactElement {
+  const isCramped = useIsCramped();
+  const figures: FigureProps[] = [
+    { label: 'Streak', value: `${streakWeekCount} wk`, spokenValue: formatCount(streakWeekCount, 'week') },
+    { label: 'Avg duration', value: `${getAverageDuration(totals)} min` },
+    { label: 'Avg rating', value: formatAverageRating(totals) },
+  ];
+  return (
+    <Row wrap>
+      {figures.map((figure) => (
+        <Card key={figure.label} style={[styles.tile, !isCramped && styles.equalTile]}>
+          <Figure {...figure} />
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, padding: SPACING.md }, equalTile: { flexBasis: 0 } });
