@@ -10,8 +10,6 @@ import { coversVaccine, findVaccine } from './vaccines';
 
 export const CARE_TYPES = ['farrier', 'deworming', 'dental', 'vaccination'] as const satisfies EventType[];
 
-export type CareEvent = SeriesEvent & { id: string };
-
 export interface CareKind {
   type: (typeof CARE_TYPES)[number];
   vaccineName: string | null;
@@ -26,8 +24,6 @@ export interface CareStatus extends CareKind {
   combinationName: string | null;
   /** The earliest open follow-up. Null when none is scheduled. */
   nextDueDate: CalendarDate | null;
-  /** The event that `nextDueDate` belongs to. */
-  dueEventId: string | null;
 }
 
 /** The core vaccines, the other single vaccines that `givenNames` cover, and the names that are not listed. */
@@ -45,26 +41,23 @@ function listVaccineNames(givenNames: (string | null)[]): (string | null)[] {
   ];
 }
 
-function buildStatus(kind: CareKind, events: CareEvent[]): CareStatus {
+function buildStatus(kind: CareKind, events: SeriesEvent[]): CareStatus {
   const lastEvent = events.at(-1);
   const lastVaccine = findVaccine(lastEvent?.vaccineName ?? null);
   // Under one name the doses form one series, so a single booster renews its part of an earlier combination.
   const series = events.map((event) => ({ ...event, vaccineName: kind.vaccineName }));
-  const [dueEvent] = findOpenFollowUps(series).sort((first, second) =>
-    String(first.nextDueDate).localeCompare(String(second.nextDueDate)),
-  );
+  const dueDates = findOpenFollowUps(series).map((event) => event.nextDueDate);
   return {
     ...kind,
     title: getEventTitle({ ...kind, eggsPerGram: null }),
     lastDate: lastEvent?.date ?? null,
     combinationName: lastVaccine?.group === 'combination' ? lastVaccine.name : null,
-    nextDueDate: dueEvent?.nextDueDate ?? null,
-    dueEventId: dueEvent?.id ?? null,
+    nextDueDate: dueDates.sort()[0] ?? null,
   };
 }
 
 /** `events` belong to one horse and are ordered by date, oldest first. */
-export function computeCareStatus(events: CareEvent[]): CareStatus[] {
+export function computeCareStatus(events: SeriesEvent[]): CareStatus[] {
   return CARE_TYPES.flatMap((type) => {
     const typeEvents = events.filter((event) => event.type === type);
     if (type !== 'vaccination') return buildStatus({ type, vaccineName: null }, typeEvents);

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { HorseForm } from '@/components/horses/HorseForm';
+import { HorseForm } from '@/components/horses/form/HorseForm';
 import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { useFirstValue } from '@/hooks/useFirstValue';
-import { useHorses } from '@/hooks/useHorses';
+import { useHorse } from '@/hooks/useHorse';
 
 export default function HorseFormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { query, allHorses } = useHorses();
-  const horse = useFirstValue(allHorses.find((candidate) => candidate.id === id));
-  if (id && !horse) return <PlaceholderScreen title="Edit horse" query={query} />;
-  return <HorseForm horse={horse ?? null} />;
+  const { query, horse } = useHorse(id);
+  const initialHorse = useFirstValue(horse);
+  if (id && !initialHorse) return <PlaceholderScreen title="Edit horse" query={query} />;
+  return <HorseForm horse={initialHorse ?? null} />;
 }

@@ -1,11 +1,10 @@
 import { getDueStatus } from '@hoofnote/domain/dueStatus';
+import { describeBuild } from '@hoofnote/domain/horseProfile';
 import { getDueTitle } from '@hoofnote/domain/labels';
-import type { Horse } from '@hoofnote/domain/records';
-import { formatCount, joinDetails } from '@hoofnote/domain/text';
-import { formatHeight } from '@hoofnote/domain/units';
+import { joinDetails } from '@hoofnote/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DueBadge } from '@/components/due/DueBadge';
 import { BackupBadge } from '@/components/sync/BackupBadge';
@@ -17,16 +16,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { EVENT_ICONS } from '@/constants/icons';
 import { ROUTES } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
+import type { HorseItem } from '@/hooks/useHorsesScreen';
 import { useToday } from '@/hooks/useToday';
-import type { DueItem } from '@/lib/database/dueItems';
 
 import { HorsePicture } from './HorsePicture';
+import { HorseSilhouette } from './HorseSilhouette';
 
-export function HorseCard({ horse, nextDueItem }: { horse: Horse; nextDueItem?: DueItem }): ReactElement {
+export function HorseCard({ horse }: { horse: HorseItem }): ReactElement {
   const today = useToday();
-  const { name, breed, heightHands, birthYear } = horse;
-  const age = birthYear !== null && formatCount(parseInt(today) - birthYear, 'year');
-  const details = joinDetails(breed, heightHands !== null && formatHeight(heightHands), age);
+  const { name, nextDueItem } = horse;
+  const details = describeBuild(horse, today);
   const dueTitle = nextDueItem ? getDueTitle(nextDueItem) : 'Nothing scheduled';
 
   return (
@@ -44,11 +43,7 @@ export function HorseCard({ horse, nextDueItem }: { horse: Horse; nextDueItem?: 
           color={horse.color}
           photoUri={horse.photoUri}
           style={styles.picture}
-          silhouette={
-            <View style={styles.silhouette}>
-              <Icon name="horse" size={120} color="onHeader" />
-            </View>
-          }
+          silhouette={<HorseSilhouette bottom={-2} />}
         >
           <AppText variant="compactTitle" color="onHeader">
             {name}
@@ -76,5 +71,4 @@ export function HorseCard({ horse, nextDueItem }: { horse: Horse; nextDueItem?: 
 
 const styles = StyleSheet.create({
   picture: { minHeight: 124, justifyContent: 'flex-end', padding: SPACING.lg, paddingBottom: SPACING.md },
-  silhouette: { position: 'absolute', right: SPACING.lg, bottom: -2, opacity: 0.2 },
 });

@@ -1,3 +1,4 @@
+import { type Sex, SEX_LABELS } from '@hoofnote/domain/horseProfile';
 import { MAX_LENGTH, RANGES } from '@hoofnote/domain/limits';
 import { type DecimalSeparator, formatDecimalInput } from '@hoofnote/domain/numbers';
 import type { RecordFields, Units } from '@hoofnote/domain/records';
@@ -7,11 +8,56 @@ import * as v from 'valibot';
 import { buildOptionalNumber, buildOptionalText, buildOptionalWeight, buildRequiredText } from './validators';
 
 type HorseFields = RecordFields<'horse'>;
-type FieldName =
-  'name' | 'breed' | 'color' | 'heightHands' | 'weightKg' | 'birthYear' | 'ownership' | 'feed' | 'tack';
+export type HorseFormOutput = Omit<HorseFields, 'archiveReason'>;
+type ChosenFields = Pick<HorseFields, 'photoUri' | 'sex'>;
+export type HorseFormValues = ChosenFields &
+  Record<Exclude<keyof HorseFormOutput, keyof ChosenFields>, string>;
 
-export type HorseFormValues = Record<FieldName, string>;
-export type HorseFormOutput = Pick<HorseFields, FieldName>;
+export const LISTED_BREEDS = [
+  'American Paint Horse',
+  'Andalusian',
+  'Appaloosa',
+  'Arabian',
+  'Clydesdale',
+  'Cob',
+  'Connemara',
+  'Dutch Warmblood',
+  'Fjord',
+  'Friesian',
+  'Haflinger',
+  'Hanoverian',
+  'Icelandic',
+  'Irish Draught',
+  'Irish Sport Horse',
+  'Miniature Horse',
+  'Morgan',
+  'Mustang',
+  'Quarter Horse',
+  'Shetland Pony',
+  'Standardbred',
+  'Tennessee Walking Horse',
+  'Thoroughbred',
+  'Warmblood',
+  'Welsh Pony',
+];
+
+export const LISTED_COLORS = [
+  'Bay',
+  'Black',
+  'Brown',
+  'Buckskin',
+  'Chestnut',
+  'Cremello',
+  'Dark bay',
+  'Dun',
+  'Gray',
+  'Palomino',
+  'Piebald',
+  'Pinto',
+  'Roan',
+  'Skewbald',
+  'Sorrel',
+];
 
 interface HorseFormContext {
   units: Units;
@@ -33,6 +79,13 @@ export function convertHorseToValues(
     ownership: horse.ownership ?? '',
     feed: horse.feed ?? '',
     tack: horse.tack ?? '',
+    photoUri: horse.photoUri,
+    sex: horse.sex,
+    registeredName: horse.registeredName ?? '',
+    microchip: horse.microchip ?? '',
+    passportNumber: horse.passportNumber ?? '',
+    insurer: horse.insurer ?? '',
+    medicalAlerts: horse.medicalAlerts ?? '',
   };
 }
 
@@ -69,5 +122,12 @@ export function buildHorseSchema(
     ownership: buildOptionalText(MAX_LENGTH.notes),
     feed: buildOptionalText(MAX_LENGTH.notes),
     tack: buildOptionalText(MAX_LENGTH.notes),
+    photoUri: v.nullable(v.string()),
+    sex: v.nullable(v.picklist(Object.keys(SEX_LABELS) as Sex[])),
+    registeredName: buildOptionalText(),
+    microchip: buildOptionalText(),
+    passportNumber: buildOptionalText(),
+    insurer: buildOptionalText(),
+    medicalAlerts: buildOptionalText(MAX_LENGTH.notes),
   });
 }
