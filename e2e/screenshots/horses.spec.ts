@@ -1,16 +1,12 @@
-import { addCalendarDays, toCalendarDate } from '@hoofnote/domain/calendar';
 import type { Page } from '@playwright/test';
 
 import { getButton, getField, getText, openTab, pickDate, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
+import { getDateFromToday } from '../support/dates';
 import { expect, test, TestAccount } from '../support/fixtures';
 
 const LONG_NAME = 'Wintermeadow Midsummer Night’s Dream III';
 const COLORS = ['Bay', 'Gray', 'Chestnut', 'Black', 'Palomino'];
-
-function getDate(dayOffset: number) {
-  return addCalendarDays(toCalendarDate(new Date()), dayOffset);
-}
 
 async function openHorse(page: Page, name: string) {
   await openTab(page, 'Horses');
@@ -32,19 +28,24 @@ async function addJuniper(account: TestAccount) {
   });
   await Promise.all([
     account.putRecord('ride', { horseId }),
-    account.putRecord('healthEvent', { horseId, date: getDate(-44), nextDueDate: getDate(-2), cost: 180 }),
+    account.putRecord('healthEvent', {
+      horseId,
+      date: getDateFromToday(-44),
+      nextDueDate: getDateFromToday(-2),
+      cost: 180,
+    }),
     account.putRecord('healthEvent', {
       horseId,
       type: 'deworming',
-      date: getDate(-30),
-      nextDueDate: getDate(61),
+      date: getDateFromToday(-30),
+      nextDueDate: getDateFromToday(61),
     }),
     account.putRecord('healthEvent', {
       horseId,
       type: 'vaccination',
       vaccineName: '5-way',
-      date: getDate(-60),
-      nextDueDate: getDate(122),
+      date: getDateFromToday(-60),
+      nextDueDate: getDateFromToday(122),
     }),
     ...[
       [-400, 538],
@@ -53,10 +54,17 @@ async function addJuniper(account: TestAccount) {
       [-90, 560],
       [-10, 565],
     ].map(([dayOffset, weightKg]) =>
-      account.putRecord('healthEvent', { horseId, type: 'weight', date: getDate(dayOffset!), weightKg }),
+      account.putRecord('healthEvent', {
+        horseId,
+        type: 'weight',
+        date: getDateFromToday(dayOffset!),
+        weightKg,
+      }),
     ),
   ]);
 }
+
+test.slow();
 
 test('a horse with history', async ({ openDevice }) => {
   const account = await TestAccount.create({ isPro: true });
@@ -97,8 +105,8 @@ test('a new horse', async ({ openDevice }) => {
   await getField(page, 'Name').fill(LONG_NAME);
   await getField(page, 'Height').fill('15.2');
   await pressButton(page, 'Save horse');
-  await pickDate(page, 'Farrier', getDate(-50));
-  await pickDate(page, 'Deworming', getDate(-20));
+  await pickDate(page, 'Farrier', getDateFromToday(-50));
+  await pickDate(page, 'Deworming', getDateFromToday(-20));
   await captureScreen(page, 'care-dates');
   await pressButton(page, 'Skip');
   await pressButton(page, 'Discard');
@@ -120,20 +128,20 @@ test('a large barn', async ({ openDevice }) => {
     if (index < 6)
       await account.putRecord('healthEvent', {
         horseId,
-        date: getDate(-45),
-        nextDueDate: getDate(index * 4 - 3),
+        date: getDateFromToday(-45),
+        nextDueDate: getDateFromToday(index * 4 - 3),
       });
     horseIds.push(horseId);
   }
   await account.putRecord('healthEvent', { horseId: horseIds[0], type: 'weight', weightKg: 512 });
   for (let week = 0; week < 150; week++) {
     const weightKg = Math.round(540 + week / 6 + 18 * Math.sin(week / 8.3) + 3 * Math.sin(week * 2));
-    const date = getDate((week - 150) * 7);
+    const date = getDateFromToday((week - 150) * 7);
     await account.putRecord('healthEvent', { horseId: horseIds[1], type: 'weight', date, weightKg });
   }
   const page = await openDevice(account);
   await openTab(page, 'Horses');
-  await expect(getText(page, '3 days overdue')).toBeVisible();
+  await expect(getButton(page, 'Horse 10, Farrier, 3 days overdue')).toBeVisible();
   await captureScreen(page, 'horses-large-barn');
   for (const [name, fileName] of [
     ['Horse 10', 'weight-trend-one'],
