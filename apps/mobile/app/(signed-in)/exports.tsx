@@ -28,7 +28,7 @@ export default function ExportsScreen(): ReactElement {
   ];
   return (
     <ListScreen
-      header={<ScreenHeader title="Recent exports" subtitle="Tap one to share it again" />}
+      header={<ScreenHeader title="Recent exports" />}
       query={query}
       items={items}
       empty={serverStateCard}

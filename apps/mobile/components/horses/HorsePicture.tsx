@@ -8,9 +8,6 @@ import { PhotoCaption } from '@/components/photos/PhotoCaption';
 import { getCoatGradient } from '@/constants/coats';
 import { usePhotoFile } from '@/hooks/usePhotoFile';
 
-/** Leaves most of a photo clear of its text. */
-const CAPTIONED_PHOTO_HEIGHT = 208;
-
 export interface HorsePictureProps extends Pick<Horse, 'color' | 'photoUri'> {
   style?: StyleProp<ViewStyle>;
   /** Drawn on the coat gradient when there is no photo. */
@@ -30,25 +27,24 @@ export function HorsePicture({
   const photoFile = usePhotoFile(photoUri);
   // While the file is looked up it counts as present, so that the layout does not jump.
   const hasPhoto = photoFile !== null;
-  const hasCaption = hasPhoto && children !== undefined;
   return (
     <LinearGradient
       colors={getCoatGradient(color)}
       start={{ x: 0.3, y: 0 }}
       end={{ x: 0.6, y: 1 }}
-      style={[{ overflow: 'hidden' }, style, hasCaption && { minHeight: CAPTIONED_PHOTO_HEIGHT }]}
+      style={[{ overflow: 'hidden' }, style]}
     >
       {!hasPhoto && silhouette}
       {photoFile && (
         <Image
           source={photoFile}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
           testID="horse-photo"
         />
       )}
-      {hasCaption ? <PhotoCaption gap={StyleSheet.flatten(style)?.gap}>{children}</PhotoCaption> : children}
+      {hasPhoto && children ? <PhotoCaption pictureStyle={style}>{children}</PhotoCaption> : children}
     </LinearGradient>
   );
 }
