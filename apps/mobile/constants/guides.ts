@@ -12,10 +12,20 @@ export function buildGuideRoute({ id, sectionId }: GuideParams): Href {
   return id === 'emergency' ? ROUTES.emergency(params) : { pathname: '/guide', params: { id, ...params } };
 }
 
-export const GUIDE_ENTRIES: Record<GuideId, ToneIcon & { topics: string }> = {
-  emergency: { icon: 'medical-bag', tone: 'error', topics: 'Colic, choke, laminitis, wounds' },
-  vaccination: { icon: 'needle', tone: 'violet', topics: 'Core and risk-based vaccines' },
-  deworming: { icon: 'pill', tone: 'success', topics: 'By season and egg count' },
+export const GUIDE_ENTRIES: Record<GuideId, ToneIcon & { topics: string; entryLabel: string }> = {
+  emergency: {
+    icon: 'medical-bag',
+    tone: 'error',
+    topics: 'Colic, choke, laminitis, wounds',
+    entryLabel: 'emergencies',
+  },
+  vaccination: {
+    icon: 'needle',
+    tone: 'violet',
+    topics: 'Core and risk-based vaccines',
+    entryLabel: 'vaccines',
+  },
+  deworming: { icon: 'pill', tone: 'success', topics: 'By season and egg count', entryLabel: 'seasons' },
 };
 
 export const SEASON_ICONS: Record<NonNullable<GuideSection['season']>, ToneIcon> = {

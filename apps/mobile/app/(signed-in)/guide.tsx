@@ -27,7 +27,7 @@ export default function GuideScreen(): ReactElement {
   const guide = findGuide(id, useUser().units);
   if (!guide) return <PlaceholderScreen title="Guides" />;
   return (
-    <ScrollScreen header={<ScreenHeader title={guide.title} subtitle={guide.summary} />}>
+    <ScrollScreen header={<ScreenHeader title={guide.title} />}>
       {groupSections(guide.sections, sectionId).map(({ title, sections }, index) => (
         <Fragment key={index}>
           {title && <SectionHeader title={title} />}

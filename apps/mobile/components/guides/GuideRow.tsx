@@ -1,21 +1,24 @@
-import { joinDetails } from '@hoofnote/domain/text';
 import { findGuide } from '@hoofnote/guides/guides';
-import type { GuideId } from '@hoofnote/guides/types';
+import type { GuideContent, GuideId } from '@hoofnote/guides/types';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { buildGuideRoute, GUIDE_ENTRIES } from '@/constants/guides';
-import { SPACING } from '@/constants/theme';
 import { useUser } from '@/hooks/useUser';
 
-/** `isDetailed` is the form of the Guides list, with the guide's summary and the start of its contents. */
+/** Counts the emergencies, vaccines or seasons, without the general sections. */
+function countEntries({ sections }: GuideContent): number {
+  return sections.filter((section) => section.doNow ?? section.vaccineName ?? section.season).length;
+}
+
+/** `isDetailed` is the form of the Guides list, with the guide's summary and its number of entries. */
 export function GuideRow({ id, isDetailed }: { id: GuideId; isDetailed?: boolean }): ReactElement | null {
   const guide = findGuide(id, useUser().units);
   if (!guide) return null;
-  const { topics, ...icon } = GUIDE_ENTRIES[id];
+  const { topics, entryLabel, ...icon } = GUIDE_ENTRIES[id];
   return (
     <ListRow
       title={guide.title}
@@ -23,11 +26,7 @@ export function GuideRow({ id, isDetailed }: { id: GuideId; isDetailed?: boolean
       leading={<IconTile {...icon} size={isDetailed ? 56 : undefined} />}
       onPress={() => router.navigate(buildGuideRoute({ id }))}
     >
-      {isDetailed && (
-        <AppText variant="label" color={icon.tone} numberOfLines={2} style={{ marginTop: SPACING.xs }}>
-          {joinDetails(...guide.sections.map((section) => section.shortHeading ?? section.heading))}
-        </AppText>
-      )}
+      {isDetailed && <Badge tone={icon.tone} label={`${countEntries(guide)} ${entryLabel}`} />}
     </ListRow>
   );
 }
