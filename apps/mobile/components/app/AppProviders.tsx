@@ -10,10 +10,22 @@ import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/lib/services/services';
 import type { AppStore } from '@/store/createStore';
 
+import { ErrorBoundary } from './ErrorBoundary';
+import { RecoveryScreen } from './RecoveryScreen';
+
 interface AppProvidersProps {
   store: AppStore;
   services: Services;
   children: ReactNode;
+}
+
+/** It has a sheet provider of its own, because the app's provider renders the sheet that may have failed. */
+function renderRecoveryScreen(retry: () => void): ReactElement {
+  return (
+    <BottomSheetModalProvider key="recovery">
+      <RecoveryScreen onRetry={retry} />
+    </BottomSheetModalProvider>
+  );
 }
 
 export function AppProviders({ store, services, children }: AppProvidersProps): ReactElement {
@@ -23,9 +35,11 @@ export function AppProviders({ store, services, children }: AppProvidersProps): 
         <GestureHandlerRootView style={{ flex: 1 }}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <BottomSheetModalProvider>
-                <ConfirmProvider>{children}</ConfirmProvider>
-              </BottomSheetModalProvider>
+              <ErrorBoundary renderFallback={renderRecoveryScreen}>
+                <BottomSheetModalProvider>
+                  <ConfirmProvider>{children}</ConfirmProvider>
+                </BottomSheetModalProvider>
+              </ErrorBoundary>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
