@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { ROUTES } from '@/constants/routes';
+import { useIsCramped } from '@/hooks/useIsCramped';
+import { useVetContact } from '@/hooks/useVetContact';
+
+/** Stays in the assistant's header in every state. With large text, only the icons leave room for the chat. */
+export function EmergencyShortcuts(): ReactElement {
+  const { query, vets, contactVet } = useVetContact();
+  const isCramped = useIsCramped();
+  const [vet] = vets;
+  const look = {
+    variant: 'emergency',
+    shape: isCramped ? 'circle' : 'pill',
+    style: { flexGrow: 1 },
+  } as const;
+  const isNumberMissing = !query.isLoading && !vet?.phone;
+  return (
+    <Row>
+      <Button
+        {...look}
+        icon={isNumberMissing ? 'phone-plus' : 'phone'}
+        label={isNumberMissing ? 'Add vet’s number' : 'Call vet'}
+        isDisabled={query.isLoading}
+        onPress={() => contactVet(vet)}
+      />
+      <Button
+        {...look}
+        icon="medical-bag"
+        label="Emergency Card"
+        onPress={() => router.navigate(ROUTES.emergency())}
+      />
+    </Row>
+  );
+}
