@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ExportButton } from '@/components/export/ExportButton';
 import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/TabHeader';
 import type { HealthFilter } from '@/hooks/useHealthScreen';
@@ -17,13 +18,16 @@ export function HealthHeader({ filter }: { filter: HealthFilter }): ReactElement
       title="Health"
       subtitle={yearCost === undefined ? '' : `${money.format(yearCost)} this year`}
       actions={
-        <Button
-          variant="accent"
-          shape="circle"
-          icon="plus"
-          label="Log health event"
-          onPress={logHealthEvent}
-        />
+        <>
+          <ExportButton filter={filter} />
+          <Button
+            variant="accent"
+            shape="circle"
+            icon="plus"
+            label="Log health event"
+            onPress={logHealthEvent}
+          />
+        </>
       }
     />
   );
