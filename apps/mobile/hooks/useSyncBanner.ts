@@ -13,6 +13,7 @@ export interface SyncBannerContent {
   icon: IconName;
   text: string;
   needsAttention?: boolean;
+  progress?: number;
 }
 
 function useHasLasted(isActive: boolean, durationMs: number): boolean {
@@ -39,6 +40,7 @@ export function useSyncBanner(): SyncBannerContent | null {
     return {
       icon: 'cloud-download-outline',
       text: `Getting your records: ${Math.floor(status.progress * 100)}%`,
+      progress: status.progress,
     };
   }
   if (lastOutcome === 'storageFailed') {

@@ -1,42 +1,33 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
-import { RowCard } from '@/components/ui/RowCard';
-import { useAction } from '@/hooks/useAction';
+import { SPACING } from '@/constants/theme';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { retryRefusedWrites } from '@/store/recordThunks';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectDownloadProgress } from '@/store/syncSlice';
+
+import { DownloadProgressBar } from './DownloadProgressBar';
 
 export function BackupStatusCard(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { run, errorMessage } = useAction();
   const { title, subtitle, ...icon } = useBackupStatus();
-  const isSyncing = useAppSelector((state) => state.sync.status.phase === 'syncing');
-  const isDisconnected = useAppSelector(
-    ({ device, sync }) => !device.isOnline || sync.lastOutcome === 'unreachable',
-  );
+  const progress = useAppSelector(selectDownloadProgress);
   return (
-    <>
-      <RowCard>
-        <ListRow title={title} subtitle={subtitle} leading={<IconTile {...icon} />} />
-      </RowCard>
-      {isDisconnected && (
-        <Notice
-          icon="cloud-off-outline"
-          text="No connection. Your changes are saved on this phone, and sync by themselves when it returns."
-        />
-      )}
-      {errorMessage && <Notice tone="error" text={errorMessage} />}
-      <Button
-        variant="tonal"
-        icon="sync"
-        label="Sync now"
-        isBusy={isSyncing}
-        onPress={() => run(() => dispatch(retryRefusedWrites()))}
-      />
-    </>
+    <Card style={styles.card}>
+      <IconTile {...icon} size={68} isRound />
+      <AppText variant="compactTitle" role="heading" isCentered>
+        {progress === null ? title : `${title}: ${Math.floor(progress * 100)}%`}
+      </AppText>
+      {progress !== null && <DownloadProgressBar progress={progress} color="primary" trackColor="outline" />}
+      <AppText variant="caption" color="onSurfaceVariant" isCentered>
+        {subtitle}
+      </AppText>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xl },
+});

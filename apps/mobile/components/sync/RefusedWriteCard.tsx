@@ -1,4 +1,3 @@
-import { formatCount } from '@hoofnote/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -6,18 +5,20 @@ import { AppText } from '@/components/ui/AppText';
 import type { ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { ROUTES } from '@/constants/routes';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import type { RefusedWrite } from '@/lib/database/refusals';
 import { discardRefusedWrite } from '@/store/recordThunks';
 
 import { BackupBadge } from './BackupBadge';
-import { getRefusalReason, getRefusedTitle } from './describeRefusal';
+import { getRefusalReason, getRefusedIcon, getRefusedTitle } from './describeRefusal';
 
 const FORM_ROUTES = {
   horse: ROUTES.horseForm,
@@ -36,13 +37,14 @@ function listRemedies({ target, targetId, refusal, payload }: RefusedWrite): But
 
 function describeDiscard({ isNew, heldBackCount }: RefusedWrite): string {
   if (!isNew) return 'It goes back to the version that was last backed up.';
-  const children = heldBackCount > 0 ? `, with its ${formatCount(heldBackCount, 'record')}` : '';
+  const children = heldBackCount > 0 ? ', along with the records you added for this horse' : '';
   return `It’s only on this phone, so it will be deleted for good${children}.`;
 }
 
 export function RefusedWriteCard({ write }: { write: RefusedWrite }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const isCramped = useIsCramped();
   const { run, errorMessage } = useAction();
 
   async function discardWrite(): Promise<void> {
@@ -56,9 +58,14 @@ export function RefusedWriteCard({ write }: { write: RefusedWrite }): ReactEleme
 
   return (
     <Card>
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <AppText variant="section">{getRefusedTitle(write, useToday())}</AppText>
-        <BackupBadge recordId={write.targetId} />
+      <Row gap="md">
+        {!isCramped && <IconTile {...getRefusedIcon(write)} />}
+        <Column fill gap="xs" style={{ alignItems: 'flex-start' }}>
+          <AppText variant="section" role="heading">
+            {getRefusedTitle(write, useToday())}
+          </AppText>
+          <BackupBadge recordId={write.targetId} />
+        </Column>
       </Row>
       <AppText color="onSurfaceVariant">{getRefusalReason(write)}</AppText>
       {errorMessage && <Notice tone="error" text={errorMessage} />}

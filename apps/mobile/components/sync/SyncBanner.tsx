@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { ROUTES } from '@/constants/routes';
 import { RADII, SPACING } from '@/constants/theme';
 import { useSyncBanner } from '@/hooks/useSyncBanner';
 import { createStyles } from '@/hooks/useTheme';
+
+import { DownloadProgressBar } from './DownloadProgressBar';
 
 export function SyncBanner(): ReactElement | null {
   const styles = useStyles();
@@ -22,23 +25,27 @@ export function SyncBanner(): ReactElement | null {
       onPress={() => router.navigate(ROUTES.backup)}
       style={[styles.banner, banner.needsAttention && styles.attention]}
     >
-      <Icon name={banner.icon} size={16} color={color} />
-      <AppText variant="label" color={color}>
-        {banner.text}
-      </AppText>
-      {banner.needsAttention && <Icon name="chevron-right" size={16} color={color} />}
+      <Row>
+        <Icon name={banner.icon} size={16} color={color} />
+        <AppText variant="label" color={color}>
+          {banner.text}
+        </AppText>
+        {banner.needsAttention && <Icon name="chevron-right" size={16} color={color} />}
+      </Row>
+      {banner.progress !== undefined && (
+        <DownloadProgressBar progress={banner.progress} color="accent" trackColor="headerOutline" />
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   banner: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
     backgroundColor: colors.inverseSurface,
   },

@@ -2,13 +2,30 @@ import { type CalendarDate, toCalendarDate } from '@hoofnote/domain/calendar';
 import { formatDate } from '@hoofnote/domain/formatDates';
 import { getEventTitle } from '@hoofnote/domain/labels';
 import { FREE_LIMITS } from '@hoofnote/domain/plans';
+import type { Settings } from '@hoofnote/domain/records';
 import { formatCount, joinDetails } from '@hoofnote/domain/text';
 
 import { LIMITED_TYPE_LABELS } from '@/components/plan/PlanRemainder';
+import { EVENT_ICONS, PROVIDER_ICONS, type ToneIcon } from '@/constants/icons';
 import type { RefusedWrite } from '@/lib/database/refusals';
 
+const SETTING_LABELS: Partial<Record<keyof Settings, string>> = {
+  units: 'Units',
+  currency: 'Currency',
+  timeZone: 'Time zone',
+};
+
+export function getRefusedIcon(write: RefusedWrite): ToneIcon {
+  if (write.target === 'setting') return { icon: 'cog-outline', tone: 'primary' };
+  const record = write.payload;
+  if (!record) return { icon: 'trash-can-outline', tone: 'primary' };
+  if ('type' in record) return EVENT_ICONS[record.type];
+  if ('role' in record) return PROVIDER_ICONS[record.role];
+  return { icon: 'discipline' in record ? 'horse-human' : 'horse', tone: 'primary' };
+}
+
 export function getRefusedTitle(write: RefusedWrite, today: CalendarDate): string {
-  if (write.target === 'setting') return 'A setting';
+  if (write.target === 'setting') return SETTING_LABELS[write.targetId as keyof Settings] ?? 'Reminders';
   const record = write.payload;
   if (!record) return 'A deleted record';
   if ('name' in record) return record.name;
@@ -30,6 +47,6 @@ function getCause({ refusal, target }: RefusedWrite): string {
 }
 
 export function getRefusalReason(write: RefusedWrite): string {
-  const waitingRecords = `${formatCount(write.heldBackCount, 'record')} of this horse can’t back up until then.`;
+  const waitingRecords = `Its ${formatCount(write.heldBackCount, 'record')} will back up with it.`;
   return write.heldBackCount > 0 ? `${getCause(write)} ${waitingRecords}` : getCause(write);
 }
