@@ -23,8 +23,9 @@ const CREATE_TABLES = `
     horseId TEXT NOT NULL, startedAt TEXT NOT NULL, durationMin INTEGER NOT NULL, discipline TEXT NOT NULL,
     disciplineKey TEXT NOT NULL, rating INTEGER NOT NULL, isCompetition INTEGER NOT NULL, placing TEXT, notes TEXT
   );
-  CREATE INDEX rides_by_time ON rides (startedAt, id);
-  CREATE INDEX rides_by_horse ON rides (horseId, startedAt, id);
+  -- The trailing columns let ride totals be read from the index alone.
+  CREATE INDEX rides_by_time ON rides (startedAt, id, durationMin, rating, isCompetition);
+  CREATE INDEX rides_by_horse ON rides (horseId, startedAt, id, durationMin, rating, isCompetition);
 
   CREATE TABLE health_events (
     id TEXT PRIMARY KEY, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL, searchText TEXT NOT NULL,

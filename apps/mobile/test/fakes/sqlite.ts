@@ -1,6 +1,6 @@
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
-import type { SqliteConnection, SqlValue } from '@/lib/database/database';
+import type { SqliteConnection, SqlValue } from '../../lib/database/database';
 
 const sqlJs = initSqlJs();
 
