@@ -13,9 +13,19 @@ export function addReminderListeners(startListening: StartListening): void {
   let hasRequestedPermission = false;
 
   startListening({
-    matcher: isAnyOf(accountOpened, appForegrounded, userChanged),
-    async effect(action, { dispatch }) {
-      await dispatch(updateReminders({ shouldRenew: accountOpened.match(action) }));
+    actionCreator: accountOpened,
+    async effect({ payload: user }, { dispatch, getOriginalState, extra: { services } }) {
+      // Reconciling would leave the delivered notifications of an expired account on show.
+      const expiredEmail = getOriginalState().session.signedOutDetails.email;
+      if (expiredEmail && expiredEmail !== user.email) await clearReminders(services.notifier);
+      await dispatch(updateReminders({ shouldRenew: true }));
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(appForegrounded, userChanged),
+    async effect(_action, { dispatch }) {
+      await dispatch(updateReminders());
     },
   });
 

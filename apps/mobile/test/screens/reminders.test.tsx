@@ -130,11 +130,12 @@ describe('when the session ends', () => {
     expect(phone.notifier.listFireTimes()).toEqual([TOMORROW_AT_NINE]);
   });
 
-  test('signing in to another account cancels them', async () => {
+  test('signing in to another account cancels them, delivered ones included', async () => {
     const phone = await createPhoneWithDueItem();
     await startApp(phone);
     await refuseSession(phone, 'invalid_token');
     await signInAs(phone, buildUser({ email: 'other@example.com' }));
+    expect(phone.notifier.cancelAll).toHaveBeenCalled();
     expect(phone.notifier.listFireTimes()).toEqual([]);
   });
 
