@@ -84,10 +84,10 @@ test('a setting changed offline reaches a second phone', async ({ openDevice }) 
   await Promise.all([page.goto('/settings'), otherPhone.goto('/settings')]);
   await expect(getText(page, 'Everything is backed up')).toBeVisible();
   await page.context().setOffline(true);
-  await page.getByRole('radio', { name: '7 days' }).click();
+  await page.getByRole('radio', { name: '7 days before' }).click();
   await expect(getText(page, '1 change waiting to sync')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(otherPhone.getByRole('radio', { name: '7 days' })).toBeChecked();
+  await expect(otherPhone.getByRole('radio', { name: '7 days before' })).toBeChecked();
 });
 
 test('deleting the account clears a second phone, and its sign-in stops working', async ({ openDevice }) => {

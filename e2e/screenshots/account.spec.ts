@@ -13,7 +13,7 @@ import { expect, test, TestAccount } from '../support/fixtures';
 
 const LONG_NAME = 'Wintergreen Meadowlark of Hollow Brook I';
 const LONG_EMAIL = 'wintergreen.meadowlark.stables@example.com';
-const SETTINGS_HEIGHT = 1500;
+const SETTINGS_HEIGHT = 1560;
 
 test('signed out', async ({ openDevice }) => {
   const page = await openDevice();
@@ -74,7 +74,10 @@ test('settings', async ({ openDevice }) => {
 });
 
 test('settings of a new account', async ({ openDevice }) => {
-  const page = await openDevice(await TestAccount.create());
+  const page = await openDevice();
+  await pressButton(page, 'New here? Create an account');
+  await fillCredentials(page, { email: `new.${LONG_EMAIL}`, password: 'a long password' });
+  await pressButton(page, 'Create account');
   await waitForDashboard(page);
   await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
   await page.goto('/settings');
@@ -85,7 +88,7 @@ test('settings of a new account', async ({ openDevice }) => {
   await page.reload();
   await pressButton(page, 'Allow notifications');
   await expect(getText(page, 'No reminders yet')).toBeVisible();
-  await captureScreen(page, 'settings-empty');
+  await captureScreen(page, 'settings-empty', { height: SETTINGS_HEIGHT });
 
   await page.context().setOffline(true);
   await page.getByRole('switch', { name: 'Remind me', exact: true }).click();

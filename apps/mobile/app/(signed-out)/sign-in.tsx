@@ -7,7 +7,6 @@ import { PlatformSignInButtons } from '@/components/auth/PlatformSignInButtons';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Column } from '@/components/ui/Stack';
 import { ROUTES } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { useSignInScreen } from '@/hooks/useSignInScreen';
@@ -32,13 +31,6 @@ export default function SignInScreen(): ReactElement {
         variant="text"
         label="New here? Create an account"
         onPress={() => router.navigate(ROUTES.signUp)}
-      />
-      <Column fill />
-      <Button
-        variant="danger"
-        icon="medical-bag"
-        label="Emergency Card"
-        onPress={() => router.navigate(ROUTES.emergency())}
       />
     </ScrollScreen>
   );

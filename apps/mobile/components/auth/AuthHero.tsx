@@ -1,20 +1,36 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { HeaderPanel } from '@/components/ui/HeaderPanel';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
+import { ROUTES } from '@/constants/routes';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
+/** Holds the Emergency Card's button, which below the form would need scrolling on a small phone. */
 export function AuthHero(): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <HeaderPanel style={{ gap: 0 }}>
-      <Column style={{ alignSelf: 'flex-end' }}>
-        <Icon name="horse" size={112} color="accent" />
+    <HeaderPanel>
+      <Row style={{ alignItems: 'flex-start', justifyContent: 'space-between' }}>
+        <Button
+          variant="emergency"
+          shape="pill"
+          icon="medical-bag"
+          label="Emergency Card"
+          onPress={() => router.navigate(ROUTES.emergency())}
+          style={{ flexShrink: 1 }}
+        />
+        <Icon name="horse" size={isCramped ? 48 : 104} color="accent" />
+      </Row>
+      <Column>
+        <AppText variant="display" color="onHeader" role="heading">
+          Hoofnote
+        </AppText>
+        <AppText color="onHeaderVariant">Every ride and every visit, in one place.</AppText>
       </Column>
-      <AppText variant="display" color="onHeader" role="heading">
-        Hoofnote
-      </AppText>
-      <AppText color="onHeaderVariant">Every ride and every visit, in one place.</AppText>
     </HeaderPanel>
   );
 }

@@ -29,7 +29,7 @@ export function ResetConfirmationCard({ email, onChangeEmail }: ResetConfirmatio
           icon="email-outline"
           tone="primary"
           title="Check your email"
-          text={`If ${email} has an account, a code is on its way.`}
+          text={`A code is on its way, if there’s an account for ${email}.`}
         />
         <TextField
           {...code}

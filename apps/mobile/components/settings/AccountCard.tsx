@@ -3,6 +3,7 @@ import { formatCalendarDate } from '@hoofnote/domain/formatDates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
@@ -25,12 +26,13 @@ export function AccountCard(): ReactElement {
   return (
     <RowCard>
       <ListRow
-        title={email}
-        subtitle={
-          hasPassword ? 'Signs in with a password' : 'Signs in with Apple or Google, without a password'
-        }
+        title={hasPassword ? 'Signed in' : 'Signed in with Apple or Google'}
         leading={<IconTile icon="account-outline" tone="primary" />}
-      />
+      >
+        <AppText variant="caption" color="onSurfaceMuted" selectable style={{ alignSelf: 'stretch' }}>
+          {email}
+        </AppText>
+      </ListRow>
       <ListRow
         title={isPro ? 'Pro plan' : 'Free plan'}
         subtitle={describePlan(isPro, proExpiresAt)}

@@ -12,10 +12,10 @@ import { ChoiceField } from './ChoiceField';
 import { HourField } from './HourField';
 
 const LEAD_TIME_OPTIONS: Option<User['reminderLeadDays']>[] = [
-  { value: 0, label: 'Same day' },
-  { value: 1, label: '1 day' },
-  { value: 3, label: '3 days' },
-  { value: 7, label: '7 days' },
+  { value: 0, label: 'On the day' },
+  { value: 1, label: '1 day before' },
+  { value: 3, label: '3 days before' },
+  { value: 7, label: '7 days before' },
 ];
 
 export function ReminderSettingsCard(): ReactElement {
@@ -25,7 +25,7 @@ export function ReminderSettingsCard(): ReactElement {
     <Card>
       <SwitchField
         label="Remind me"
-        hint="When the farrier, a vaccine or other care is due"
+        hint="For every next due date you set"
         value={user.reminderEnabled}
         onChange={(reminderEnabled) => changeSettings({ reminderEnabled })}
       />
@@ -33,7 +33,7 @@ export function ReminderSettingsCard(): ReactElement {
         <>
           <Divider />
           <ChoiceField
-            label="How far ahead"
+            label="When"
             options={LEAD_TIME_OPTIONS}
             value={user.reminderLeadDays}
             onChange={(reminderLeadDays) => changeSettings({ reminderLeadDays })}
@@ -46,7 +46,7 @@ export function ReminderSettingsCard(): ReactElement {
           <Divider />
           <SwitchField
             label="Remind me if overdue"
-            hint="The day after, then weekly, three times at most"
+            hint="After 1, 8 and 15 days"
             value={user.overdueReminderEnabled}
             onChange={(overdueReminderEnabled) => changeSettings({ overdueReminderEnabled })}
           />

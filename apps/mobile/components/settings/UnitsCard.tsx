@@ -12,8 +12,8 @@ import { useUser } from '@/hooks/useUser';
 import { ChoiceField } from './ChoiceField';
 
 const UNITS_OPTIONS: Option<Units>[] = [
-  { value: 'metric', label: 'Metric (kg, °C)' },
-  { value: 'imperial', label: 'Imperial (lb, °F)' },
+  { value: 'metric', label: 'Metric (kg)' },
+  { value: 'imperial', label: 'Imperial (lb)' },
 ];
 
 export function UnitsCard(): ReactElement {

@@ -39,7 +39,7 @@ describe('Sign out', () => {
     await database.query(
       "INSERT INTO file_uploads (id, contentType) VALUES ('a', 'image/jpeg'), ('b', 'image/jpeg')",
     );
-    await press('3 days', 'radio');
+    await press('3 days before', 'radio');
     await press('Sign out');
     expect(
       await screen.findByText(/you lose 1 change and 2 photos that only this phone has/),
@@ -48,7 +48,7 @@ describe('Sign out', () => {
 
   test('Stay signed in erases nothing', async () => {
     const phone = await openSettings();
-    await press('3 days', 'radio');
+    await press('3 days before', 'radio');
     await press('Sign out');
     await press('Stay signed in');
     expect(await inspectPhone(phone)).toEqual(ALL_DATA);
@@ -125,6 +125,12 @@ describe('Change password', () => {
   test('a short new password is refused', async () => {
     await changePassword(buildResponse(null, 204), 'short');
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  test('closing after typing asks first', async () => {
+    await changePassword(buildErrorResponse(403, 'wrong_password'));
+    await press('Close');
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('an expired session leads to Sign in', async () => {

@@ -21,7 +21,7 @@ async function openSettings(user: Partial<User> = {}, permission: NotificationPe
 }
 
 async function turnOff(name: string) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', false);
+  fireEvent(screen.getByLabelText(name), 'valueChange', false);
   await advanceTime();
 }
 
@@ -39,7 +39,7 @@ describe('reminders', () => {
 
   test('the lead time moves the reminder', async () => {
     const { notifier } = await openSettings({ overdueReminderEnabled: false });
-    await press('7 days', 'radio');
+    await press('7 days before', 'radio');
     expect(notifier.listFireTimes()).toEqual(['2027-04-18T09:00:00.000Z']);
   });
 
@@ -84,7 +84,7 @@ describe('reminders', () => {
   test('a failure to schedule is shown', async () => {
     const { notifier } = await openSettings();
     notifier.schedule.mockRejectedValue(new Error('Scheduling failed.'));
-    await press('3 days', 'radio');
+    await press('3 days before', 'radio');
     expect(screen.getByText('Couldn’t set your reminders')).toBeOnTheScreen();
   });
 });
