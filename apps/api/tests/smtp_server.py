@@ -17,10 +17,17 @@ class Mailbox:
         self.authority = trustme.CA()
         self.messages = []
         self.logins = []
+        self.unknown_addresses = []
 
     def accept_login(self, _server, _session, _envelope, _mechanism, credentials):
         self.logins.append((credentials.login.decode(), credentials.password.decode()))
         return AuthResult(success=True)
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        if address in self.unknown_addresses:
+            return f"550 {address} is unknown"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
@@ -41,7 +48,12 @@ def run_smtp_server(certificate_host="127.0.0.1", is_implicit_tls=False):
         else {"tls_context": context, "require_starttls": True}
     )
     controller = Controller(
-        mailbox, "127.0.0.1", mailbox.port, authenticator=mailbox.accept_login, **tls_options
+        mailbox,
+        "127.0.0.1",
+        mailbox.port,
+        authenticator=mailbox.accept_login,
+        ready_timeout=60,
+        **tls_options,
     )
     controller.start()
     try:

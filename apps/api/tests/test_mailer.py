@@ -1,11 +1,14 @@
 import socket
 import ssl
+import traceback
 
 import pytest
 
 from hoofnote.adapters.mailer import SmtpMailer
 from hoofnote.errors import ServiceUnavailableError
 from tests.smtp_server import run_smtp_server
+
+RECIPIENT = "rider@example.com"
 
 
 @pytest.fixture
@@ -15,7 +18,7 @@ def send_mail(app, monkeypatch):
         for name, value in {**settings, **overrides}.items():
             monkeypatch.setattr(app.extensions["mail"], name, value)
         with app.app_context():
-            SmtpMailer().send_mail("rider@example.com", "Subject", "Body")
+            SmtpMailer().send_mail(RECIPIENT, "Subject", "Body")
 
     return send_to_port
 
@@ -59,3 +62,12 @@ def test_silent_server_times_out(send_mail, monkeypatch):
     ):
         send_mail(listener.getsockname()[1])
     assert "timed out" in str(failure.value.__cause__)
+
+
+def test_error_for_a_refused_recipient_does_not_quote_the_address(send_mail, monkeypatch):
+    with run_smtp_server() as mailbox, mailbox.authority.cert_pem.tempfile() as path:
+        monkeypatch.setenv("SSL_CERT_FILE", path)
+        mailbox.unknown_addresses.append(RECIPIENT)
+        with pytest.raises(ServiceUnavailableError) as failure:
+            send_mail(mailbox.port)
+    assert RECIPIENT not in "".join(traceback.format_exception(failure.value))

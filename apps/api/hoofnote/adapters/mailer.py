@@ -45,5 +45,8 @@ class SmtpMailer:
         try:
             with VerifiedConnection(current_app.extensions["mail"]) as connection:
                 connection.send(Message(subject, [recipient], body))
+        except smtplib.SMTPRecipientsRefused:
+            # The cause quotes `recipient`, which must not reach the logs.
+            raise ServiceUnavailableError("The recipient's mailbox") from None
         except OSError as error:
             raise ServiceUnavailableError("The SMTP server") from error
