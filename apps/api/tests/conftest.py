@@ -1,4 +1,5 @@
 from dataclasses import replace
+from datetime import UTC, datetime
 
 import pytest
 from flask_migrate import upgrade
@@ -58,6 +59,12 @@ def external_services(app, client, monkeypatch, tmp_path):
     external_services.mailer.messages.clear()
     monkeypatch.setitem(app.extensions, "external_services", external_services)
     return external_services
+
+
+@pytest.fixture
+def midday_clock(time_machine):
+    """Sets the clock to 12:00 UTC, so that the date cannot change during the test."""
+    time_machine.move_to(datetime.now(UTC).replace(hour=12))
 
 
 @pytest.fixture

@@ -9,6 +9,8 @@ from tests.assistant import EMERGENCY_MESSAGE, ask, format_day, update_settings
 
 VACCINE_MESSAGE = "Which vaccines does she need?"
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 @pytest.fixture
 def horse_id(pro_account):
@@ -113,6 +115,20 @@ def test_overdue_vaccines_follow_the_series_rules(
     log_event("vaccination", 375, vaccineName=name, nextDueDate=format_day(days=-10))
     log_event("vaccination", days_ago, **later_dose)
     assert (f"overdue for {name}" in get_text(VACCINE_MESSAGE)) is is_overdue
+
+
+def test_only_the_newest_of_many_doses_is_open(get_text, log_event):
+    for days_ago in (1200, 800, 400):
+        log_event("vaccination", days_ago, vaccineName="Rabies", nextDueDate=format_day(days=365 - days_ago))
+    assert get_text(VACCINE_MESSAGE).count("Rabies (due") == 1
+
+
+def test_dose_that_does_not_complete_leaves_both_follow_ups_open(get_text, log_event):
+    log_event("vaccination", 800, vaccineName="Rabies", nextDueDate=format_day(days=-400))
+    log_event(
+        "vaccination", 400, vaccineName="Rabies", nextDueDate=format_day(days=-9), completesFollowUp=False
+    )
+    assert get_text(VACCINE_MESSAGE).count("Rabies (due") == 2
 
 
 def test_vaccine_marked_done_is_not_overdue(get_text, log_event):

@@ -13,10 +13,11 @@ def build_revision_index() -> Index:
     return Index(None, "user_id", "revision", unique=True)
 
 
-def build_horse_constraints() -> tuple[ForeignKeyConstraint, Index]:
+def build_horse_constraints(*sort_columns: str) -> tuple[ForeignKeyConstraint, Index]:
+    """The index serves the cascade, and through `sort_columns` the lookups of a horse's newest records."""
     return (
         ForeignKeyConstraint(["user_id", "horse_id"], ["horses.user_id", "horses.id"], ondelete="CASCADE"),
-        Index(None, "user_id", "horse_id"),
+        Index(None, "user_id", "horse_id", *sort_columns),
     )
 
 
@@ -55,7 +56,7 @@ class Horse(Record):
 
 class Ride(Record):
     __tablename__ = "rides"
-    __table_args__ = (build_revision_index(), *build_horse_constraints())
+    __table_args__ = (build_revision_index(), *build_horse_constraints("started_at"))
 
     horse_id: Mapped[UUID]
     started_at: Mapped[dt.datetime]
@@ -69,7 +70,7 @@ class Ride(Record):
 
 class HealthEvent(Record):
     __tablename__ = "health_events"
-    __table_args__ = (build_revision_index(), *build_horse_constraints())
+    __table_args__ = (build_revision_index(), *build_horse_constraints("type", "date"))
 
     horse_id: Mapped[UUID]
     type: Mapped[str]

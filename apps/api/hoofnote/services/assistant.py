@@ -55,7 +55,7 @@ def answer_message(user: User, message: str, horse_id: UUID | None = None) -> Re
     question = analyze_question(message, user.units, horse)
 
     # The reservation commits, so no lock, transaction or connection is held while the adapter runs.
-    reservation = reserve_request(user.id)
+    reservation = reserve_request(user)
     if reservation is None and not question.is_emergency:
         raise ApiError("assistant_limit_reached", f"The limit of {DAILY_LIMIT} requests a day is reached.")
     try:

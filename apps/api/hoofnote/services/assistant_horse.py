@@ -1,19 +1,19 @@
 """Reads what the assistant needs to know about a horse."""
 
-from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Row, Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 
-from hoofnote.assistant.horse_profile import WORKLOAD_DAYS, DueVaccine, HorseProfile
+from hoofnote.assistant.horse_profile import WORKLOAD_DAYS, HorseProfile
 from hoofnote.extensions import db
-from hoofnote.guides.vaccines import get_diseases
 from hoofnote.models.records import HealthEvent, Horse, Ride
 from hoofnote.models.user import User
+from hoofnote.schemas.records import EVENT_TYPES
 from hoofnote.services.assistant_usage import get_local_date
+from hoofnote.services.assistant_vaccines import list_due_vaccines, load_newest_doses
 
 
 def select_events(horse: Horse, *columns: Any) -> Select[*tuple[Any, ...]]:
@@ -29,52 +29,23 @@ def find_newest_value(horse: Horse, column: Any, *conditions: ColumnElement[bool
     return (row[0], row[1]) if row else None
 
 
-def load_vaccinations(horse: Horse) -> Sequence[Row[*tuple[Any, ...]]]:
-    query = select_events(
-        horse,
-        HealthEvent.date,
-        HealthEvent.vaccine_name,
-        HealthEvent.next_due_date,
-        HealthEvent.follow_up_done,
-        HealthEvent.completes_follow_up,
-    )
-    return db.session.execute(query.where(HealthEvent.type == "vaccination").order_by(HealthEvent.date)).all()
-
-
-def list_due_vaccines(vaccinations: Sequence[Row[*tuple[Any, ...]]]) -> list[DueVaccine]:
-    """Return the open follow-ups of `vaccinations`, which are in date order. Mirrors packages/domain.
-
-    A later dose that covers all of an event's diseases completes it, if that dose is on or after the due
-    date or sets a due date of its own. So only the newest dose of each kind needs comparing.
-    """
-    newest_dates = {
-        (get_diseases(event.vaccine_name), event.next_due_date is not None): event.date
-        for event in vaccinations
-        if event.completes_follow_up
-    }
-
-    def is_completed(event: Row[*tuple[Any, ...]]) -> bool:
-        diseases = get_diseases(event.vaccine_name)
-        return event.follow_up_done or any(
-            day > event.date and covered >= diseases and (has_due_date or day >= event.next_due_date)
-            for (covered, has_due_date), day in newest_dates.items()
-        )
-
-    open_events = [event for event in vaccinations if event.next_due_date and not is_completed(event)]
-    due_vaccines = dict.fromkeys(DueVaccine(event.vaccine_name, event.next_due_date) for event in open_events)
-    return sorted(due_vaccines, key=lambda vaccine: vaccine.due_date)
+def load_last_dates(horse: Horse) -> dict[str, date]:
+    """One subquery per type reads one index entry each, where GROUP BY would read every event."""
+    last_date = select_events(horse, func.max(HealthEvent.date))
+    subqueries = [
+        last_date.where(HealthEvent.type == event_type).scalar_subquery() for event_type in EVENT_TYPES
+    ]
+    dates = db.session.execute(select(*subqueries)).one()
+    return {event_type: day for event_type, day in zip(EVENT_TYPES, dates, strict=True) if day}
 
 
 def summarize_rides(horse: Horse, today: date, zone: ZoneInfo) -> tuple[int, int, date | None]:
     """Return the count and minutes of the last WORKLOAD_DAYS local days' rides, and the last ride's date."""
+    is_horses_ride = (Ride.user_id == horse.user_id) & (Ride.horse_id == horse.id)
     is_recent = Ride.started_at >= datetime.combine(today - timedelta(days=WORKLOAD_DAYS - 1), time.min, zone)
-    ride_count, minutes, last_start = db.session.execute(
-        select(
-            func.count().filter(is_recent),
-            func.sum(Ride.duration_min).filter(is_recent),
-            func.max(Ride.started_at),
-        ).where(Ride.user_id == horse.user_id, Ride.horse_id == horse.id)
-    ).one()
+    workload = select(func.count(), func.sum(Ride.duration_min)).where(is_horses_ride, is_recent)
+    ride_count, minutes = db.session.execute(workload).one()
+    last_start = db.session.scalar(select(func.max(Ride.started_at)).where(is_horses_ride))
     return ride_count, minutes or 0, last_start.astimezone(zone).date() if last_start else None
 
 
@@ -87,9 +58,7 @@ def load_horse_profile(user: User, horse_id: UUID) -> HorseProfile | None:
     weight_date, weight_kg = find_newest_value(
         horse, HealthEvent.weight_kg, HealthEvent.type == "weight", HealthEvent.weight_kg.is_not(None)
     ) or (None, horse.weight_kg)
-    last_dates = select_events(horse, HealthEvent.type, func.max(HealthEvent.date)).group_by(HealthEvent.type)
-    vaccinations = load_vaccinations(horse)
-    tetanus_dates = [event.date for event in vaccinations if "tetanus" in get_diseases(event.vaccine_name)]
+    doses = load_newest_doses(horse)
     is_deworming, has_egg_count = HealthEvent.type == "deworming", HealthEvent.eggs_per_gram.is_not(None)
     # A deworming event with a count and no product is a test, not a treatment.
     is_treatment = (HealthEvent.product != "") | ~has_egg_count
@@ -106,11 +75,11 @@ def load_horse_profile(user: User, horse_id: UUID) -> HorseProfile | None:
         medical_alerts=horse.medical_alerts,
         weight_kg=weight_kg,
         weight_date=weight_date,
-        last_date_by_event_type={row[0]: row[1] for row in db.session.execute(last_dates)},
+        last_date_by_event_type=load_last_dates(horse),
         last_dewormer=find_newest_value(horse, HealthEvent.product, is_deworming, is_treatment),
         last_egg_count=find_newest_value(horse, HealthEvent.eggs_per_gram, is_deworming, has_egg_count),
-        last_tetanus_date=max(tetanus_dates, default=None),
-        due_vaccines=list_due_vaccines(vaccinations),
+        last_tetanus_date=max((dose.date for dose in doses if "tetanus" in dose.diseases), default=None),
+        due_vaccines=list_due_vaccines(horse, doses),
         recent_ride_count=ride_count,
         recent_ride_minutes=ride_minutes,
         last_ride_date=last_ride_date,

@@ -7,10 +7,10 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, update
 
-from hoofnote.errors import ApiError
 from hoofnote.extensions import db
 from hoofnote.models.assistant_usage import AssistantUsage
 from hoofnote.models.user import User
+from hoofnote.services.revisions import lock_user
 
 DAILY_LIMIT = 30
 
@@ -25,38 +25,35 @@ def get_local_date(time_zone: str) -> date:
     return datetime.now(ZoneInfo(time_zone)).date()
 
 
-def find_current_usage(user_id: UUID, time_zone: str) -> AssistantUsage | None:
-    """Return the newest usage, unless its day has ended both in its own zone and in `time_zone`."""
+def find_current_usage(user: User) -> AssistantUsage | None:
+    """Return the newest usage, unless its day has ended both in its own zone and in the user's."""
     usage = db.session.scalar(
         select(AssistantUsage)
-        .filter_by(user_id=user_id)
+        .filter_by(user_id=user.id)
         .order_by(AssistantUsage.day.desc())
         .limit(1)
         .execution_options(populate_existing=True)
     )
-    if usage is None or usage.day < min(get_local_date(usage.time_zone), get_local_date(time_zone)):
+    if usage is None or usage.day < min(get_local_date(usage.time_zone), get_local_date(user.time_zone)):
         return None
     return usage
 
 
 def count_remaining_requests(user: User) -> int:
-    usage = find_current_usage(user.id, user.time_zone)
+    usage = find_current_usage(user)
     return DAILY_LIMIT - (usage.count if usage else 0)
 
 
-def reserve_request(user_id: UUID) -> Reservation | None:
+def reserve_request(user: User) -> Reservation | None:
     """Count one request and commit. At the limit, count nothing and return None.
 
     The user's row is locked only until this commit, which also returns the connection to the pool.
     """
-    time_zone = db.session.scalar(
-        select(User.time_zone).filter_by(id=user_id).with_for_update(key_share=True)
-    )
-    if time_zone is None:
-        raise ApiError("account_deleted", "The token's user no longer exists.")
-    usage = find_current_usage(user_id, time_zone)
+    lock_user(user.id)
+    usage = find_current_usage(user)
     if usage is None:
-        usage = AssistantUsage(user_id=user_id, day=get_local_date(time_zone), time_zone=time_zone, count=0)
+        day = get_local_date(user.time_zone)
+        usage = AssistantUsage(user_id=user.id, day=day, time_zone=user.time_zone, count=0)
         db.session.add(usage)
     is_allowed = usage.count < DAILY_LIMIT
     if is_allowed:
@@ -68,7 +65,7 @@ def reserve_request(user_id: UUID) -> Reservation | None:
 def refund_request(user_id: UUID, day: date) -> None:
     """Undo one `reserve_request` of `day`, which may no longer be the current day."""
     # The lock orders this update with the read and the write of a concurrent reservation.
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    lock_user(user_id)
     db.session.execute(
         update(AssistantUsage).filter_by(user_id=user_id, day=day).values(count=AssistantUsage.count - 1)
     )

@@ -148,7 +148,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_health_events")),
     )
     op.create_index(
-        op.f("ix_health_events_user_id_horse_id"), "health_events", ["user_id", "horse_id"], unique=False
+        op.f("ix_health_events_user_id_horse_id_type_date"),
+        "health_events",
+        ["user_id", "horse_id", "type", "date"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_health_events_user_id_revision"), "health_events", ["user_id", "revision"], unique=True
@@ -177,7 +180,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rides_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_rides")),
     )
-    op.create_index(op.f("ix_rides_user_id_horse_id"), "rides", ["user_id", "horse_id"], unique=False)
+    op.create_index(
+        op.f("ix_rides_user_id_horse_id_started_at"),
+        "rides",
+        ["user_id", "horse_id", "started_at"],
+        unique=False,
+    )
     op.create_index(op.f("ix_rides_user_id_revision"), "rides", ["user_id", "revision"], unique=True)
     op.create_table(
         "files",
