@@ -13,7 +13,6 @@ from dev.application import create_app
 from dev.database import create_temporary_database
 from dev.prepare import migrate_and_seed
 from dev.stand_ins import InProcessJobRunner
-from hoofnote.extensions import socketio
 from hoofnote.tasks.jobs import INTERVAL_BY_JOB
 
 
@@ -25,8 +24,9 @@ def run_scheduled_jobs(app: Flask) -> None:
 
 
 def run_server(app: Flask, host: str, port: int) -> None:
+    """`socketio.run` makes the same call, after a warning about production if stdin is not a terminal."""
     # debug=False also overrides FLASK_DEBUG: the debugger would run code for anyone on the network.
-    socketio.run(app, host, port, debug=False, use_reloader=False, allow_unsafe_werkzeug=True)
+    app.run(host, port, debug=False)
 
 
 @click.command()
