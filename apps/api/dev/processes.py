@@ -23,7 +23,7 @@ def is_port_open(port: int) -> bool:
         return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
-def wait_until(get_result: Callable[[], Result], timeout_seconds: float = 30) -> Result:
+def wait_until(get_result: Callable[[], Result], timeout_seconds: float = 120) -> Result:
     """Return the first truthy result of `get_result`."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):

@@ -30,7 +30,7 @@ def build_body(path, horse_id=None, **overrides):
             "discipline": "Dressage",
             "rating": 8,
         },
-        "health-events": {"horseId": horse_id, "type": "farrier", "date": "2026-03-01"},
+        "health-events": {"horseId": horse_id, "type": "farrier", "date": "2020-03-01"},
         "providers": {"name": "Valley Equine", "role": "vet"},
     }[path]
     return {**required_fields, "createdAt": format_instant(), "updatedAt": format_instant(), **overrides}

@@ -7,6 +7,8 @@ import pytest
 from tests.accounts import get_error, sign_up
 from tests.assistant import EMERGENCY_MESSAGE, ask, exhaust_allowance, get_remaining, update_settings
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 @pytest.fixture
 def set_utc_time(time_machine):

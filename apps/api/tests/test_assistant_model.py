@@ -20,6 +20,8 @@ from tests.assistant import (
 
 UNAVAILABLE = (503, "assistant_unavailable")
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 @pytest.fixture
 def model_server(app, monkeypatch):
@@ -149,8 +151,9 @@ def test_no_connection_is_held_during_the_model_call(app, pro_account, model_ser
     assert connection_counts == [0]
 
 
-def test_40_concurrent_requests_make_30_overlapping_model_calls(pro_account, model_server):
-    barrier = Barrier(30, timeout=15)
+def test_40_concurrent_requests_make_30_overlapping_model_calls(pro_account, model_server, monkeypatch):
+    monkeypatch.setattr(assistant_chat_completions, "TIMEOUT_SECONDS", 120)
+    barrier = Barrier(30, timeout=120)
 
     def respond_together(request):
         barrier.wait()

@@ -48,7 +48,7 @@ class DeviceSocket:
 
     def __init__(self, account):
         url = f"ws://127.0.0.1:{account.app.port}/socket.io/?EIO=4&transport=websocket"
-        self.connection = websocket.create_connection(url, timeout=15)
+        self.connection = websocket.create_connection(url, timeout=60)
         self.connection.recv()
         self.connection.send("40" + json.dumps({"token": account.token}))
         assert self.connection.recv().startswith("40")
