@@ -5,7 +5,7 @@ from random import Random
 from typing import Any
 from uuid import UUID, uuid4
 
-from dev.sample_history import generate_care_history, generate_rides
+from dev.sample_history import HISTORY_DAYS, generate_care_history, generate_rides
 from hoofnote.extensions import db
 from hoofnote.models.records import HealthEvent, Horse, Provider, Record, Ride
 from hoofnote.models.user import User
@@ -79,7 +79,7 @@ def seed_pro_account(today: date, random: Random) -> None:
     }
     for index, profile in enumerate(HORSES):
         horse_id = add_horse(user, birth_year=today.year - HORSE_AGES[index], **profile)
-        for ride in generate_rides(today, 548, RIDES_PER_WEEK[index], random):
+        for ride in generate_rides(today, HISTORY_DAYS, RIDES_PER_WEEK[index], random):
             add_record(user, Ride, horse_id=horse_id, **ride)
         for event in generate_care_history(today, index, profile["weight_kg"], provider_ids, random):
             add_record(user, HealthEvent, horse_id=horse_id, **event)

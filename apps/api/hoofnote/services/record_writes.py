@@ -21,7 +21,7 @@ def fetch_record(statement: Executable, parameters: dict[str, Any]) -> dict[str,
     return dict(db.session.connection().execute(statement, parameters).mappings().one())
 
 
-def select_changes(user_id: UUID, values: dict[str, Any], is_parent_deleted: bool) -> dict[str, Any]:
+def drop_ignored_values(user_id: UUID, values: dict[str, Any], is_parent_deleted: bool) -> dict[str, Any]:
     """An edit made offline may name a horse or a photo that is gone; the stored reference then stays."""
     ignored_names = {"created_at"}
     if is_parent_deleted:
@@ -60,7 +60,7 @@ def put_record(
         row = {**values, "user_id": user.id, "id": record_id, "revision": revision}
         record = fetch_record(record_type.insert_one, row)
     else:
-        changes = select_changes(user.id, values, state["is_parent_deleted"])
+        changes = drop_ignored_values(user.id, values, state["is_parent_deleted"])
         record = fetch_record(record_type.update_one, {**target, **changes, "revision": revision})
     is_purge_due = release_photo(user.id, previous_photo_uri)
     commit_revision(user.id, revision)

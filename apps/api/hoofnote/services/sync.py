@@ -16,7 +16,10 @@ from hoofnote.services.record_types import OWNER_ID, RECORD_TYPES
 from hoofnote.services.sessions import Caller
 
 CURSOR_PATTERN = re.compile(r"([0-9a-f]{32})\.([0-9]{1,18})")
-REVISION_TABLES = [*(kind.table for kind in RECORD_TYPES), Base.metadata.tables[Tombstone.__tablename__]]
+REVISION_TABLES = [
+    *(record_type.table for record_type in RECORD_TYPES),
+    Base.metadata.tables[Tombstone.__tablename__],
+]
 
 SELECT_PAGE_END = (
     union_all(
@@ -59,7 +62,7 @@ def find_page_end(user_id: UUID, since: int, head: int, limit: int) -> int:
 
 
 def read_changes(user_id: UUID, since: int, until: int) -> dict[str, list[dict[str, Any]]]:
-    changes: dict[str, list[dict[str, Any]]] = {kind.table.name: [] for kind in RECORD_TYPES}
+    changes: dict[str, list[dict[str, Any]]] = {record_type.table.name: [] for record_type in RECORD_TYPES}
     if since == until:
         return changes
     connection = db.session.connection()
