@@ -7,8 +7,9 @@ from flask import Flask, current_app, request
 from flask.typing import ResponseReturnValue
 from sqlalchemy import exc
 from webargs.flaskparser import FlaskParser
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
+from hoofnote.config import MAX_JSON_BYTES
 from hoofnote.errors import ApiError, ErrorCode, ServiceUnavailableError
 from hoofnote.request_log import describe_exception
 from hoofnote.schemas.base import Schema
@@ -24,10 +25,24 @@ CODE_BY_STATUS: dict[int | None, ErrorCode] = {
 }
 
 
+def read_body(max_bytes: int) -> bytes:
+    # Werkzeug truncates a chunked body at the limit without an error; the extra byte reveals that.
+    request.max_content_length = max_bytes + 1
+    content = request.get_data()
+    if len(content) > max_bytes:
+        raise RequestEntityTooLarge
+    return content
+
+
+def read_json_body() -> Any:
+    """Parse with the application's JSON provider, and refuse a body of another media type."""
+    read_body(MAX_JSON_BYTES)
+    return request.get_json()
+
+
 class JsonBodyParser(FlaskParser):
     def load_json(self, req: Any, schema: Any) -> Any:
-        """Parse with the application's JSON provider, and refuse a body of another media type."""
-        return request.get_json()
+        return read_json_body()
 
 
 class Blueprint(flask_smorest.Blueprint):

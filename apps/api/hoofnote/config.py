@@ -31,7 +31,7 @@ BASE_CONFIG: dict[str, Any] = {
     "OPENAPI_VERSION": "3.1.0",
     "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
     "JWT_ACCESS_TOKEN_EXPIRES": SESSION_LIFETIME,
-    # A token is parsed on every request, at a cost that grows with its length, so it has no unused claims.
+    # A token is sent with every request, so it has no unused claims.
     "JWT_COOKIE_CSRF_PROTECT": False,
     "JWT_ENCODE_NBF": False,
     "PASSWORD_HASH_METHOD": "scrypt",

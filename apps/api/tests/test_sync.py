@@ -75,6 +75,6 @@ def test_write_sends_nothing_to_another_users_sockets(app, client, account):
     assert socket.get_received() == []
 
 
-@pytest.mark.parametrize("auth", [None, {}, {"token": 5}, {"token": "invalid"}])
+@pytest.mark.parametrize("auth", [None, {}, {"token": 5}, {"token": "invalid"}, {"token": ""}])
 def test_socket_without_a_valid_token_is_refused(app, auth):
     assert not socketio.test_client(app, auth=auth).is_connected()

@@ -1,8 +1,10 @@
 import json
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
 
+from hoofnote.config import MAX_JSON_BYTES
 from tests.accounts import build_body, format_instant, get_error
 
 INVALID_FIELDS = [
@@ -69,3 +71,14 @@ def test_body_over_the_size_limit_is_refused(account):
 
 def test_unknown_route_has_the_error_shape(client):
     assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
+def test_chunked_body_over_the_size_limit_is_refused(account):
+    response = account.request(
+        "PATCH",
+        "/account",
+        input_stream=BytesIO(b'{"units": "' + b" " * MAX_JSON_BYTES + b'"}'),
+        headers={"Content-Type": "application/json", "Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+    assert get_error(response) == (413, "payload_too_large")

@@ -1,10 +1,8 @@
 from typing import Any
 
-from flask_jwt_extended import jwt_required
-
 from hoofnote.api import Blueprint
 from hoofnote.models.user import User
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.schemas.account import SettingsSchema, UserSchema
 from hoofnote.services import account_deletion, accounts
 
@@ -12,7 +10,7 @@ blueprint = Blueprint("account", __name__, url_prefix="/account")
 
 
 @blueprint.get("")
-@jwt_required()
+@require_session
 @blueprint.response(200, UserSchema)
 def get_account() -> User:
     """Read the user, the plan and the settings."""
@@ -20,7 +18,7 @@ def get_account() -> User:
 
 
 @blueprint.patch("")
-@jwt_required()
+@require_session
 @blueprint.arguments(SettingsSchema)
 @blueprint.response(200, UserSchema)
 def update_settings(settings: dict[str, Any]) -> User:
@@ -29,7 +27,7 @@ def update_settings(settings: dict[str, Any]) -> User:
 
 
 @blueprint.delete("")
-@jwt_required()
+@require_session
 @blueprint.response(204)
 def delete_account() -> None:
     """Delete the user with all records, sessions, identities and files."""

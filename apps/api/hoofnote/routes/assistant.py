@@ -1,9 +1,7 @@
 from typing import Any
 
-from flask_jwt_extended import jwt_required
-
 from hoofnote.api import Blueprint
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.schemas.assistant import AssistantAnswerSchema, AssistantQuestionSchema, AssistantUsageSchema
 from hoofnote.services.assistant import Reply, answer_message
 from hoofnote.services.assistant_usage import count_remaining_requests
@@ -13,7 +11,7 @@ blueprint = Blueprint("assistant", __name__, url_prefix="/assistant")
 
 
 @blueprint.post("")
-@jwt_required()
+@require_session
 @blueprint.arguments(AssistantQuestionSchema)
 @blueprint.response(200, AssistantAnswerSchema)
 def ask_assistant(body: dict[str, Any]) -> Reply:
@@ -25,7 +23,7 @@ def ask_assistant(body: dict[str, Any]) -> Reply:
 
 
 @blueprint.get("/usage")
-@jwt_required()
+@require_session
 @blueprint.response(200, AssistantUsageSchema)
 def get_usage() -> dict[str, int]:
     """Count the requests left in the user's local day."""

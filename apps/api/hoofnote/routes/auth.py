@@ -1,10 +1,8 @@
 from typing import Any
 
-from flask_jwt_extended import jwt_required
-
 from hoofnote.api import Blueprint
 from hoofnote.extensions import limiter
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.routes.rate_limit_keys import get_address_and_email_key
 from hoofnote.schemas.auth import LoginSchema, SessionSchema, SignUpSchema
 from hoofnote.services import accounts, sessions
@@ -24,6 +22,8 @@ def sign_up(body: dict[str, Any]) -> IssuedToken:
 
 
 @blueprint.post("/login")
+# A failure counts only once it is answered, so a second limit bounds the attempts that run concurrently.
+@limiter.limit("20 per minute", key_func=get_address_and_email_key)
 @limiter.limit(
     "10 per 15 minutes",
     key_func=get_address_and_email_key,
@@ -38,7 +38,7 @@ def log_in(body: dict[str, str]) -> IssuedToken:
 
 
 @blueprint.post("/refresh")
-@jwt_required()
+@require_session
 @blueprint.response(200, SessionSchema)
 def refresh_session() -> IssuedToken:
     """Extend the session by 90 days and issue a new token for it."""
@@ -46,7 +46,7 @@ def refresh_session() -> IssuedToken:
 
 
 @blueprint.post("/logout")
-@jwt_required()
+@require_session
 @blueprint.response(204)
 def log_out() -> None:
     """Revoke the session."""

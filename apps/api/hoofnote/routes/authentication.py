@@ -1,28 +1,30 @@
-"""Connects Flask-JWT-Extended to sessions and to the contract's error shape."""
+"""Bearer authentication of views."""
 
+from collections.abc import Callable
+from functools import wraps
 from typing import Any
 
-from flask_jwt_extended import get_current_user
+from flask import g, request
 
-from hoofnote.api import render_error
 from hoofnote.errors import ApiError
-from hoofnote.extensions import jwt
 from hoofnote.services.sessions import Caller, load_caller
 
 
-@jwt.user_lookup_loader
-def look_up_caller(_header: dict[str, Any], claims: dict[str, Any]) -> Caller:
-    return load_caller(claims)
+def require_session(view: Callable[..., Any]) -> Callable[..., Any]:
+    """Used instead of `jwt_required`, which parses the token four times in every request."""
 
+    @wraps(view)
+    def authenticate_request(*args: Any, **kwargs: Any) -> Any:
+        credentials = request.authorization
+        if credentials is None or credentials.type != "bearer" or not credentials.token:
+            raise ApiError("invalid_token", "The Authorization header has no bearer token.")
+        g.caller = load_caller(credentials.token)
+        return view(*args, **kwargs)
 
-@jwt.unauthorized_loader
-@jwt.invalid_token_loader
-@jwt.expired_token_loader
-def refuse_token(*_details: Any) -> tuple[dict[str, Any], int]:
-    return render_error(ApiError("invalid_token", "The bearer token is missing, malformed or expired."))
+    return authenticate_request
 
 
 def get_caller() -> Caller:
-    """Return the authenticated caller of a view decorated with `jwt_required`."""
-    caller: Caller = get_current_user()
+    """Return the authenticated caller of a view decorated with `require_session`."""
+    caller: Caller = g.caller
     return caller

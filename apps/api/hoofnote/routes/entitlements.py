@@ -1,8 +1,6 @@
-from flask_jwt_extended import jwt_required
-
 from hoofnote.api import Blueprint
 from hoofnote.models.user import User
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.schemas.account import UserSchema
 from hoofnote.schemas.entitlements import ReceiptSchema
 from hoofnote.services import entitlements
@@ -11,7 +9,7 @@ blueprint = Blueprint("entitlements", __name__, url_prefix="/entitlements")
 
 
 @blueprint.post("/verify")
-@jwt_required()
+@require_session
 @blueprint.arguments(ReceiptSchema)
 @blueprint.response(200, UserSchema)
 def verify_receipt(body: dict[str, str]) -> User:

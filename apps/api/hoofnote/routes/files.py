@@ -4,13 +4,11 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response, request, send_file
-from flask_jwt_extended import jwt_required
-from werkzeug.exceptions import RequestEntityTooLarge
 
-from hoofnote.api import Blueprint
+from hoofnote.api import Blueprint, read_body
 from hoofnote.extensions import limiter, release_connection
 from hoofnote.models.files import StoredFile
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.routes.rate_limit_keys import get_user_key
 from hoofnote.schemas.files import FileListQuerySchema, StoredFileSchema, UploadQuerySchema
 from hoofnote.services import file_uploads, files
@@ -26,18 +24,8 @@ def describe_binary_content(*media_types: str) -> dict[str, Any]:
     return {media_type: {"schema": {"type": "string", "format": "binary"}} for media_type in media_types}
 
 
-def read_request_body() -> bytes:
-    # Werkzeug truncates a chunked body at the limit without an error; the extra byte reveals that.
-    request.max_content_length = MAX_FILE_BYTES + 1
-    release_connection()
-    content = request.get_data()
-    if len(content) > MAX_FILE_BYTES:
-        raise RequestEntityTooLarge
-    return content
-
-
 @blueprint.get("")
-@jwt_required()
+@require_session
 @blueprint.arguments(FileListQuerySchema, location="query")
 @blueprint.response(200, StoredFileSchema(many=True))
 def list_files(query: dict[str, str]) -> Sequence[StoredFile]:
@@ -46,7 +34,7 @@ def list_files(query: dict[str, str]) -> Sequence[StoredFile]:
 
 
 @blueprint.put("/<uuid:id>")
-@jwt_required()
+@require_session
 @limiter.limit("300 per hour", key_func=get_user_key)
 @blueprint.doc(
     requestBody={"required": True, "content": describe_binary_content(*PHOTO_MEDIA_TYPES, EXPORT_MEDIA_TYPE)}
@@ -56,12 +44,15 @@ def list_files(query: dict[str, str]) -> Sequence[StoredFile]:
 def put_file(query: dict[str, str], id: UUID) -> StoredFile:
     """Store a photo, or with the pro plan a CSV export, replacing any file with this id."""
     user = get_caller().user
-    upload = file_uploads.validate_upload(user, request.mimetype, query.get("name"), read_request_body())
+    release_connection()
+    upload = file_uploads.validate_upload(
+        user, request.mimetype, query.get("name"), read_body(MAX_FILE_BYTES)
+    )
     return file_uploads.store_file(user.id, id, upload)
 
 
 @blueprint.get("/<uuid:id>")
-@jwt_required()
+@require_session
 @blueprint.doc(
     responses={200: {"description": "OK", "content": describe_binary_content(*MEDIA_TYPE_BY_KIND.values())}}
 )
@@ -81,7 +72,7 @@ def get_file(id: UUID) -> Response:
 
 
 @blueprint.delete("/<uuid:id>")
-@jwt_required()
+@require_session
 @blueprint.response(204)
 def delete_file(id: UUID) -> None:
     """Delete a file. An unknown id is not an error."""

@@ -1,8 +1,6 @@
-from flask_jwt_extended import jwt_required
-
 from hoofnote.api import Blueprint
 from hoofnote.extensions import limiter
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.routes.rate_limit_keys import get_email_key, get_user_key
 from hoofnote.schemas.auth import (
     PasswordChangeSchema,
@@ -18,7 +16,7 @@ blueprint = Blueprint("passwords", __name__)
 
 
 @blueprint.put("/account/password")
-@jwt_required()
+@require_session
 @limiter.limit("10 per 15 minutes", key_func=get_user_key)
 @blueprint.arguments(PasswordChangeSchema)
 @blueprint.response(204)

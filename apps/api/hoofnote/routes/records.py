@@ -1,10 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from flask_jwt_extended import jwt_required
-
 from hoofnote.api import Blueprint
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.schemas import records as schemas
 from hoofnote.services import record_deletion, record_writes
 from hoofnote.services.record_types import HEALTH_EVENTS, HORSES, PROVIDERS, RIDES, RecordType
@@ -19,7 +17,7 @@ def add_record_routes(
     component_name = input_schema.__name__.removesuffix("InputSchema")
 
     @blueprint.put(rule, endpoint=f"put_{record_type.table.name}")
-    @jwt_required()
+    @require_session
     @blueprint.arguments(input_schema)
     @blueprint.alt_response(
         200, schema=schemas.describe_record_or_tombstone(component_name), description="OK", success=True
@@ -29,7 +27,7 @@ def add_record_routes(
         return record_writes.put_record(get_caller().user, record_type, id, values)
 
     @blueprint.delete(rule, endpoint=f"delete_{record_type.table.name}")
-    @jwt_required()
+    @require_session
     @blueprint.response(204)
     def delete_record(id: UUID) -> None:
         """Delete a record permanently. Deleting a horse deletes its rides and health events."""

@@ -1,9 +1,7 @@
 from typing import Any
 
-from flask_jwt_extended import jwt_required
-
 from hoofnote.api import Blueprint
-from hoofnote.routes.authentication import get_caller
+from hoofnote.routes.authentication import get_caller, require_session
 from hoofnote.schemas.sync import SyncPageSchema, SyncQuerySchema
 from hoofnote.services import sync
 
@@ -11,7 +9,7 @@ blueprint = Blueprint("sync", __name__)
 
 
 @blueprint.get("/sync")
-@jwt_required()
+@require_session
 @blueprint.arguments(SyncQuerySchema, location="query")
 @blueprint.response(200, SyncPageSchema)
 def get_changes(query: dict[str, Any]) -> dict[str, Any]:

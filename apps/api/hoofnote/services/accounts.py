@@ -30,12 +30,21 @@ def create_user(email: str, password: str | None, **settings: Any) -> User:
     return user
 
 
+def verify_password(user: User, password: str) -> bool:
+    """On a match, lock the user's row, so that no reset or deletion commits before the caller does."""
+    if user.password_hash is None or not check_password_hash(user.password_hash, password):
+        return False
+    # The comparison is slow, and the password may have changed during it.
+    query = select(User.id).filter_by(id=user.id, password_hash=user.password_hash)
+    return db.session.scalar(query.with_for_update(key_share=True)) is not None
+
+
 def authenticate_user(email: str, password: str) -> User:
     user = find_user(email)
     if user is None or user.password_hash is None:
         # Spend the same time as a real comparison, so that timing does not reveal which emails exist.
         hash_password(password)
-    elif check_password_hash(user.password_hash, password):
+    elif verify_password(user, password):
         return user
     raise ApiError("invalid_credentials", "The email and password do not match.")
 

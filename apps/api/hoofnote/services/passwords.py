@@ -3,18 +3,18 @@
 import hmac
 import secrets
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from flask import current_app
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from werkzeug.security import check_password_hash
 
 from hoofnote.adapters.external_services import get_external_services
 from hoofnote.errors import ApiError
 from hoofnote.extensions import db
 from hoofnote.models.credentials import ResetCode
 from hoofnote.models.user import User, UserSession
-from hoofnote.services.accounts import find_user, hash_password
+from hoofnote.services.accounts import find_user, hash_password, verify_password
 from hoofnote.services.sessions import Caller
 
 CODE_LENGTH = 8
@@ -29,19 +29,19 @@ If you didn't ask for a code, you can ignore this email. Your password hasn't ch
 """
 
 
-def replace_password(user: User, password: str, kept_session: Caller | None = None) -> None:
-    """Revoke the pending reset code and every session but `kept_session`. The caller commits."""
+def replace_password(user: User, password: str, kept_session_id: UUID | None = None) -> None:
+    """Revoke the pending reset code and every session but `kept_session_id`. The caller commits."""
     user.password_hash = hash_password(password)
-    kept_id = kept_session.session_id if kept_session else None
     db.session.execute(delete(ResetCode).filter_by(user_id=user.id))
-    db.session.execute(delete(UserSession).where(UserSession.user_id == user.id, UserSession.id != kept_id))
+    db.session.execute(
+        delete(UserSession).filter_by(user_id=user.id).where(UserSession.id != kept_session_id)
+    )
 
 
 def change_password(caller: Caller, current_password: str, new_password: str) -> None:
-    password_hash = caller.user.password_hash
-    if password_hash is None or not check_password_hash(password_hash, current_password):
+    if not verify_password(caller.user, current_password):
         raise ApiError("wrong_password", "currentPassword is not the account's password.")
-    replace_password(caller.user, new_password, kept_session=caller)
+    replace_password(caller.user, new_password, kept_session_id=caller.session_id)
     db.session.commit()
 
 

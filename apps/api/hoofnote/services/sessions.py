@@ -1,12 +1,16 @@
 """Revocable sessions, and the bearer tokens that name them."""
 
+import time
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from flask_jwt_extended import create_access_token
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
 from sqlalchemy import bindparam, delete, exists, func, select, update
 
 from hoofnote.config import SESSION_LIFETIME
@@ -69,8 +73,20 @@ def delete_expired_sessions() -> None:
     db.session.commit()
 
 
-def load_caller(claims: Mapping[str, Any]) -> Caller:
-    """Resolve the verified `claims` of a token, or raise the 401 that tells the app what to keep."""
+@lru_cache(maxsize=4096)
+def verify_signature(token: str) -> Mapping[str, Any]:
+    """Return the claims. Only what cannot change is cached: `load_caller` checks expiry and revocation."""
+    try:
+        return decode_token(token, allow_expired=True)
+    except (JWTExtendedException, PyJWTError):
+        raise ApiError("invalid_token", "The token is malformed or has a wrong signature.") from None
+
+
+def load_caller(token: str) -> Caller:
+    """Resolve `token`, or raise the 401 that tells the app what to keep."""
+    claims = verify_signature(token)
+    if claims["exp"] <= time.time():
+        raise ApiError("invalid_token", "The token is expired.")
     session_id = UUID(claims["sid"])
     parameters = {"user_id": UUID(claims["sub"]), "session_id": session_id}
     row = db.session.execute(SELECT_CALLER, parameters).first()
