@@ -26,6 +26,10 @@ async function openFromRidesTab(page: Page, name: string) {
   await pressButton(page, name);
 }
 
+function setBillingMode(page: Page, mode: string) {
+  return page.evaluate((value) => localStorage.setItem('fakeBillingMode', value), mode);
+}
+
 test('rides, stats and recap', async ({ openDevice }) => {
   const page = await openDevice(SEEDED_PRO);
   await openTab(page, 'Rides');
@@ -131,6 +135,20 @@ test('paywall', async ({ openDevice }) => {
   await pressButton(page, 'Purchase');
   await expect(getText(page, /Your purchase is safe/)).toBeVisible();
   await captureScreen(page, 'paywall-pending');
+});
+
+test('paywall when the store does not approve', async ({ openDevice }) => {
+  const page = await openDevice(SEEDED_FREE);
+  await openFromRidesTab(page, 'Stats, Pro');
+  for (const mode of ['cancel', 'fail']) {
+    await setBillingMode(page, mode);
+    await pressButton(page, 'Purchase');
+    await captureScreen(page, `paywall-${mode}`);
+  }
+  await setBillingMode(page, 'hang');
+  await page.reload();
+  await expect(getText(page, 'Loading prices…')).toBeVisible();
+  await captureScreen(page, 'paywall-loading');
 });
 
 test('paywall after Pro has lapsed', async ({ openDevice }) => {

@@ -2,6 +2,7 @@ import { roundToDecimals } from '@hoofnote/domain/numbers';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Figure, type FigureProps } from '@/components/stats/Figure';
 import { AppText } from '@/components/ui/AppText';
 import { HeaderPanel } from '@/components/ui/HeaderPanel';
 import { Icon } from '@/components/ui/Icon';
@@ -13,7 +14,7 @@ import { MonthBars } from './MonthBars';
 
 const MAX_FRACTIONAL_HOURS = 10;
 
-function describeTime(totalMinutes: number): { label: string; value: string } {
+function describeTime(totalMinutes: number): FigureProps {
   if (totalMinutes < 60)
     return { label: totalMinutes === 1 ? 'Minute' : 'Minutes', value: String(totalMinutes) };
   const exactHours = totalMinutes / 60;
@@ -55,21 +56,10 @@ export function RecapCard({ recap, ref }: { recap: YearRecap; ref: Ref<View> }):
           </Column>
           <MonthBars rideCounts={recap.monthlyRideCounts} />
           <Row wrap gap="md" style={styles.top}>
-            {figures.map(({ label, value }) => (
-              <Column
-                key={label}
-                accessible
-                role="group"
-                aria-label={`${label}: ${value}`}
-                style={styles.figure}
-              >
-                <AppText variant="compactTitle" color="onHeader">
-                  {value}
-                </AppText>
-                <AppText variant="caption" color="onHeaderVariant">
-                  {label}
-                </AppText>
-              </Column>
+            {figures.map((figure) => (
+              <View key={figure.label} style={styles.figure}>
+                <Figure {...figure} isOnHeader />
+              </View>
             ))}
           </Row>
           <Row gap="xs" style={styles.signature}>
@@ -90,6 +80,6 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   count: { marginTop: -36 },
   rideCount: { fontSize: 80, lineHeight: 88, letterSpacing: -3 },
-  figure: { minWidth: '46%', maxWidth: '100%', gap: 2 },
+  figure: { minWidth: '46%', maxWidth: '100%' },
   signature: { justifyContent: 'flex-end' },
 });

@@ -2,13 +2,12 @@ import { type ReactElement, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { ChipScroller } from '@/components/ui/ChipScroller';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { YearChips } from '@/components/ui/YearChips';
 import { useRecapScreen } from '@/hooks/useRecapScreen';
 
 import { RecapCard } from './RecapCard';
@@ -24,16 +23,7 @@ export function RecapView({ title }: { title: string }): ReactElement {
   );
   return (
     <ScrollScreen header={<ScreenHeader title={title} />} footer={footer}>
-      <ChipScroller>
-        {years.map((option) => (
-          <Chip
-            key={option}
-            label={String(option)}
-            isSelected={option === year}
-            onPress={() => selectYear(option)}
-          />
-        ))}
-      </ChipScroller>
+      <YearChips years={years} value={year} onChange={selectYear} />
       <QueryContent query={query}>
         {recap ? (
           <RecapCard ref={cardRef} recap={recap} />

@@ -1,4 +1,9 @@
-import { addCalendarDays } from '@hoofnote/domain/calendar';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  countDaysBetween,
+  getWeekStart,
+} from '@hoofnote/domain/calendar';
 import { formatCalendarDate, formatDate } from '@hoofnote/domain/formatDates';
 import type { RideStats } from '@hoofnote/domain/rideStats';
 import { type ReactElement, useState } from 'react';
@@ -22,6 +27,7 @@ type Bucket = RideStats['buckets'][number];
 interface AxisProps {
   width: number;
   disableScroll: boolean;
+  allowFontScaling: boolean;
   endSpacing: number;
   yAxisLabelWidth: number;
   yAxisThickness: number;
@@ -41,6 +47,12 @@ interface TimeChartProps {
   formatValue: (bucket: Bucket) => string;
   /** `bucketWidth` is the horizontal space of one bucket. */
   children: (axisProps: AxisProps, bucketWidth: number) => ReactElement;
+}
+
+/** The Mondays of the first, the middle and the last week. */
+function listAxisDates(from: CalendarDate, to: CalendarDate): CalendarDate[] {
+  const middle = getWeekStart(addCalendarDays(from, Math.floor(countDaysBetween(from, to) / 2)));
+  return [from, middle, addCalendarDays(to, -7)];
 }
 
 function BucketTable({
@@ -77,14 +89,21 @@ export function TimeChart({
     endSpacing: 0,
     yAxisLabelWidth: Y_AXIS_WIDTH,
     yAxisThickness: 0,
-    yAxisTextStyle: { color: colors.onSurfaceMuted, fontFamily: FONT_FAMILIES.regular, fontSize: 11 },
+    // The axis has a fixed width. The table follows the system text size instead.
+    allowFontScaling: false,
+    yAxisTextStyle: {
+      color: colors.onSurfaceMuted,
+      fontFamily: FONT_FAMILIES.regular,
+      fontSize: 11,
+    },
     xAxisColor: colors.outline,
     xAxisLabelsHeight: 0,
     rulesColor: colors.outline,
     rulesType: 'solid',
   };
   const datePattern = buckets.length > MAX_DAY_LABEL_BUCKET_COUNT ? 'MMM yyyy' : 'd MMM';
-  const labeledBuckets = [buckets[0], buckets[Math.floor(buckets.length / 2)], buckets.at(-1)];
+  const [firstBucket, lastBucket] = [buckets[0], buckets.at(-1)];
+  const axisDates = firstBucket && lastBucket ? listAxisDates(firstBucket.from, lastBucket.to) : [];
 
   return (
     <>
@@ -96,14 +115,11 @@ export function TimeChart({
       >
         <View style={styles.plot}>{plotWidth > 0 && children(axisProps, plotWidth / buckets.length)}</View>
         <Row style={styles.timeAxis}>
-          {labeledBuckets.map(
-            (bucket) =>
-              bucket && (
-                <AppText key={bucket.from} variant="tab" color="onSurfaceMuted">
-                  {formatCalendarDate(bucket.from, datePattern)}
-                </AppText>
-              ),
-          )}
+          {axisDates.map((date) => (
+            <AppText key={date} variant="tab" color="onSurfaceMuted">
+              {formatCalendarDate(date, datePattern)}
+            </AppText>
+          ))}
         </Row>
       </View>
       <Disclosure label={tableLabel}>
@@ -114,6 +130,6 @@ export function TimeChart({
 }
 
 const styles = StyleSheet.create({
-  plot: { overflow: 'hidden', pointerEvents: 'none' },
+  plot: { paddingTop: 2, overflow: 'hidden', pointerEvents: 'none' },
   timeAxis: { justifyContent: 'space-between', paddingLeft: Y_AXIS_WIDTH },
 });
