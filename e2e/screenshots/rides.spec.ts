@@ -1,7 +1,7 @@
 import { buildRecord } from '@hoofnote/domain/testing/factories';
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, getText, openTab, pressButton, signIn } from '../support/actions';
+import { fillCredentials, getButton, getField, getText, openTab, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import { expect, SEEDED_FREE, SEEDED_PRO, test, TestAccount } from '../support/fixtures';
 
@@ -19,6 +19,7 @@ const DISCIPLINES = [
   'Pole work',
   'Groundwork',
 ];
+const LARGE_SYNC_TIMEOUT_MS = 120_000;
 const STATS_HEIGHT = 1750;
 
 async function openFromRidesTab(page: Page, name: string) {
@@ -92,7 +93,9 @@ test('ten thousand rides', async ({ openDevice }) => {
     async (route) => route.fulfill({ json: { ...(await account.pullAll()), rides } }),
     { times: 1 },
   );
-  await signIn(page, account);
+  await fillCredentials(page, account);
+  await pressButton(page, 'Sign in');
+  await expect(getText(page, /Last ride/)).toBeVisible({ timeout: LARGE_SYNC_TIMEOUT_MS });
   await openFromRidesTab(page, 'Stats');
   await page.getByRole('tab', { name: 'All time' }).click();
   await expect(getText(page, /^10000 rides in/)).toBeVisible();
