@@ -1,5 +1,5 @@
 import type { User } from '@hoofnote/domain/records';
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface SignedOutDetails {
   reason?: 'sessionExpired' | 'accountDeleted' | 'storageFailed';
@@ -36,6 +36,3 @@ export const sessionSlice = createSlice({
 });
 
 export const { accountOpened, userChanged, signedOut } = sessionSlice.actions;
-
-/** The phone's copy of the account was removed, by Sign out or because the account was deleted. */
-export const accountErased = createAction('session/accountErased');

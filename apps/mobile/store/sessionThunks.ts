@@ -9,7 +9,7 @@ import { storeClockOffset } from '@/lib/sync/clockSkew';
 
 import { closeAccount, connectWithToken, openAccount } from './accountResources';
 import { requireAccount } from './appContext';
-import { accountErased, signedOut, type SignedOutDetails } from './sessionSlice';
+import { signedOut, type SignedOutDetails } from './sessionSlice';
 import type { AppThunk } from './types';
 
 const REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
@@ -88,7 +88,6 @@ export function eraseAccount(details: SignedOutDetails): AppThunk {
     const { services } = context;
     const { userId } = requireAccount(context);
     await dispatch(closeAccount(details));
-    dispatch(accountErased());
     await services.deleteDatabase(getDatabaseName(userId));
     await services.files.deleteAccountFiles(userId);
     await deleteStoredSession(services.secureStore);
