@@ -134,9 +134,9 @@ test('a large barn', async ({ openDevice }) => {
     horseIds.push(horseId);
   }
   await account.putRecord('healthEvent', { horseId: horseIds[0], type: 'weight', weightKg: 512 });
-  for (let week = 0; week < 150; week++) {
-    const weightKg = Math.round(540 + week / 6 + 18 * Math.sin(week / 8.3) + 3 * Math.sin(week * 2));
-    const date = getDateFromToday((week - 150) * 7);
+  for (let index = 0; index < 1000; index++) {
+    const weightKg = Math.round(540 + index / 30 + 18 * Math.sin(index / 58) + 3 * Math.sin(index * 2));
+    const date = getDateFromToday(index - 1000);
     await account.putRecord('healthEvent', { horseId: horseIds[1], type: 'weight', date, weightKg });
   }
   const page = await openDevice(account);
@@ -149,6 +149,7 @@ test('a large barn', async ({ openDevice }) => {
   ] as const) {
     await openHorse(page, name);
     await pressButton(page, /^Weight: /);
+    await expect(page.getByRole('img', { name: /^Chart of (1|1000) weight/ })).toBeVisible();
     await captureScreen(page, fileName);
     await pressButton(page, 'Back');
     await pressButton(page, 'Back');

@@ -39,7 +39,7 @@ export function CareDatesForm({ horse }: { horse: Horse }): ReactElement {
 
   return (
     <ScrollScreen
-      header={<ScreenHeader title="Last care dates" subtitle={horse.name} isClosable />}
+      header={<ScreenHeader title="Last care dates" isClosable />}
       footer={
         <>
           {submission.errorMessage && <Notice tone="error" text={submission.errorMessage} />}
@@ -54,7 +54,7 @@ export function CareDatesForm({ horse }: { horse: Horse }): ReactElement {
       }
     >
       <AppText color="onSurfaceVariant" style={{ marginHorizontal: SPACING.xs }}>
-        Enter the dates you know, and Hoofnote works out what’s due next.
+        {`Enter the dates you know for ${horse.name}, and Hoofnote works out what’s due next.`}
       </AppText>
       <Card>
         {entries.map((entry, index) => (

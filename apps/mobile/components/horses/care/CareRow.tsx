@@ -23,7 +23,8 @@ export function CareRow({ status, onLog }: { status: CareStatus; onLog?: () => v
       subtitle={describeLastCare(status, today)}
       spokenDetails={joinDetails(nextCare, tone && label)}
       leading={<CareIcon type={status.type} tone={tone} />}
-      badge={tone ? <Badge label={label} tone={tone} /> : onLog && <Icon name="plus" color="primary" />}
+      badge={tone && <Badge label={label} tone={tone} />}
+      trailing={!tone && onLog && <Icon name="plus" color="primary" />}
       onPress={onLog}
     >
       {nextCare && (

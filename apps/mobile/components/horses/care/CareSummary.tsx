@@ -2,6 +2,7 @@ import { CARE_TYPES, type CareStatus } from '@hoofnote/domain/careStatus';
 import { summarizeCareStates } from '@hoofnote/domain/careSummary';
 import { EVENT_TYPE_LABELS } from '@hoofnote/domain/labels';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Stack';
@@ -17,17 +18,14 @@ export function CareSummary({ statuses }: { statuses: CareStatus[] }): ReactElem
   const today = useToday();
   const isCramped = useIsCramped();
   return (
-    <Row
-      wrap
-      style={{ alignItems: 'flex-start', columnGap: 0, rowGap: SPACING.md, marginHorizontal: -SPACING.md }}
-    >
+    <Row gap={isCramped ? 'md' : 'xs'} wrap={isCramped} style={styles.summary}>
       {CARE_TYPES.map((type) => {
         const typeStatuses = statuses.filter((status) => status.type === type);
         const { label, tone } = CARE_STYLES[summarizeCareStates(typeStatuses, today)];
         return (
-          <Column key={type} accessible style={{ width: isCramped ? '50%' : '25%', alignItems: 'center' }}>
+          <Column key={type} accessible style={[styles.cell, { minWidth: isCramped ? '45%' : '22%' }]}>
             <CareIcon type={type} tone={tone} />
-            <AppText variant="label" maxFontSizeMultiplier={1.6} style={{ marginTop: SPACING.xs }}>
+            <AppText variant="label" style={styles.label}>
               {EVENT_TYPE_LABELS[type]}
             </AppText>
             <AppText variant="caption" color={tone ?? 'onSurfaceMuted'} isCentered>
@@ -39,3 +37,9 @@ export function CareSummary({ statuses }: { statuses: CareStatus[] }): ReactElem
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start', marginHorizontal: -SPACING.sm },
+  cell: { flexGrow: 1, alignItems: 'center' },
+  label: { marginTop: SPACING.xs },
+});

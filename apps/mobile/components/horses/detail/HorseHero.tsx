@@ -1,6 +1,7 @@
 /** One picture in two parts: the toolbar pins its top behind the status bar, and the rest scrolls away. */
 import { describeAppearance } from '@hoofnote/domain/horseProfile';
 import type { Horse } from '@hoofnote/domain/records';
+import { LinearGradient } from 'expo-linear-gradient';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { goBack } from '@/hooks/goBack';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { usePlan } from '@/hooks/usePlan';
-import { createStyles } from '@/hooks/useTheme';
+import { createStyles, useTheme } from '@/hooks/useTheme';
 
 /** How far the next card covers the picture. */
 const CARD_OVERLAP = 28;
@@ -34,6 +35,7 @@ export function HorseToolbar({
   pictureHeight: number;
 }): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const height = useToolbarHeight();
   const isCramped = useIsCramped();
   const { isPro, openProFeature } = usePlan();
@@ -46,15 +48,19 @@ export function HorseToolbar({
         photoUri={horse.photoUri}
         style={[StyleSheet.absoluteFill, { height: Math.max(height, pictureHeight) }]}
       />
+      {/* Keeps the white status bar readable on a bright photo. */}
+      {horse.photoUri && (
+        <LinearGradient colors={[colors.scrim, 'transparent']} style={StyleSheet.absoluteFill} />
+      )}
       <Row style={styles.buttons}>
         <Button {...buttonProps} icon="arrow-left" label="Back" onPress={goBack} />
         <Column fill style={styles.assistant}>
           {horse.archiveReason === null && (
             <Button
               {...buttonProps}
-              shape={isCramped ? 'circle' : 'pill'}
+              shape="pill"
               icon="message-text-outline"
-              label="Ask assistant"
+              label={isCramped ? 'Ask' : 'Ask assistant'}
               isLocked={!isPro}
               onPress={() => openProFeature('assistant', ROUTES.assistant({ horseId: horse.id }))}
             />

@@ -13,10 +13,10 @@ export function HorseNameCard({ control }: { control: HorseControl }): ReactElem
   const photo = useField(control, 'photoUri');
   return (
     <Card>
-      <HorsePhotoField value={photo.value} onChange={photo.onChange} color={color.value} />
       <TextField label="Name" {...useField(control, 'name')} autoCapitalize="words" autoCorrect={false} />
       <SuggestionField label="Breed" {...useField(control, 'breed')} suggestions={LISTED_BREEDS} isOptional />
       <SuggestionField label="Color" {...color} suggestions={LISTED_COLORS} isOptional />
+      <HorsePhotoField value={photo.value} onChange={photo.onChange} color={color.value} />
     </Card>
   );
 }
