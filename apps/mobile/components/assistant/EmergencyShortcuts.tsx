@@ -17,7 +17,8 @@ export function EmergencyShortcuts(): ReactElement {
     shape: isCramped ? 'circle' : 'pill',
     style: { flexGrow: 1 },
   } as const;
-  const isNumberMissing = !query.isLoading && !vet?.phone;
+  const isNumberMissing = !query.isLoading && !query.isError && !vet?.phone;
+  const openCard = (): void => router.navigate(ROUTES.emergency());
   return (
     <Row>
       <Button
@@ -25,14 +26,10 @@ export function EmergencyShortcuts(): ReactElement {
         icon={isNumberMissing ? 'phone-plus' : 'phone'}
         label={isNumberMissing ? 'Add vet’s number' : 'Call vet'}
         isDisabled={query.isLoading}
-        onPress={() => contactVet(vet)}
+        // The card reports a failed read of the vets, and retries it.
+        onPress={query.isError ? openCard : () => contactVet(vet)}
       />
-      <Button
-        {...look}
-        icon="medical-bag"
-        label="Emergency Card"
-        onPress={() => router.navigate(ROUTES.emergency())}
-      />
+      <Button {...look} icon="medical-bag" label="Emergency Card" onPress={openCard} />
     </Row>
   );
 }

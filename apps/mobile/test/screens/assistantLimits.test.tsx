@@ -118,6 +118,14 @@ test('leaving with an unsent question asks first', async () => {
   expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
 
+test('Call vet opens the Emergency Card when the vets cannot be read', async () => {
+  const phone = await createAssistantPhone();
+  phone.disk.failingStatements = /FROM providers/;
+  const { getPathname } = await renderApp(phone, '/assistant');
+  await press('Call vet');
+  expect(getPathname()).toBe('/emergency');
+});
+
 test('a free user gets the lock, which opens the Paywall', async () => {
   const { getPathname } = await openLocked();
   expect(screen.queryByLabelText('Your question')).toBeNull();
