@@ -1,7 +1,9 @@
 import type { CalendarDate } from '@hoofnote/domain/calendar';
 import type { CareStatus } from '@hoofnote/domain/careStatus';
+import { type CareState, getCareState } from '@hoofnote/domain/careSummary';
 import { formatEventDetails } from '@hoofnote/domain/eventDetails';
 import { formatCalendarDate } from '@hoofnote/domain/formatDates';
+import { SEX_LABELS } from '@hoofnote/domain/horseProfile';
 import { EVENT_TYPE_LABELS } from '@hoofnote/domain/labels';
 import type { Horse, Units } from '@hoofnote/domain/records';
 import { formatHeight, formatWeight } from '@hoofnote/domain/units';
@@ -11,6 +13,15 @@ import { buildMarkup, type Markup } from './markup';
 
 /** A row with a longer note may continue on the next page, instead of leaving most of a page empty. */
 const MAX_UNBROKEN_NOTE_LENGTH = 600;
+
+const UP_TO_DATE_CELL = buildMarkup`<td class="current">Up to date</td>`;
+const STATUS_CELLS: Record<CareState, Markup> = {
+  overdue: buildMarkup`<td class="overdue">Overdue</td>`,
+  dueThisWeek: UP_TO_DATE_CELL,
+  upToDate: UP_TO_DATE_CELL,
+  unscheduled: buildMarkup`<td>No due date set</td>`,
+  neverRecorded: buildMarkup`<td>Never recorded</td>`,
+};
 
 export interface HealthSummary {
   horse: Horse;
@@ -37,7 +48,7 @@ export function buildIdentitySection(summary: HealthSummary): Markup {
   const facts = Object.entries({
     'Registered name': horse.registeredName,
     Breed: horse.breed,
-    Sex: horse.sex && horse.sex.charAt(0).toUpperCase() + horse.sex.slice(1),
+    Sex: horse.sex && SEX_LABELS[horse.sex],
     Color: horse.color,
     Born: horse.birthYear === null ? null : String(horse.birthYear),
     Height: horse.heightHands === null ? null : formatHeight(horse.heightHands),
@@ -56,21 +67,13 @@ export function buildAlertsSection({ horse }: HealthSummary): Markup {
   return buildMarkup`<h2>Allergies and conditions</h2>${content}`;
 }
 
-function buildStatusCell({ lastDate, nextDueDate }: CareStatus, today: CalendarDate): Markup {
-  if (lastDate === null) return buildMarkup`<td>Never recorded</td>`;
-  if (nextDueDate === null) return buildMarkup`<td>No due date set</td>`;
-  return nextDueDate < today
-    ? buildMarkup`<td class="overdue">Overdue</td>`
-    : buildMarkup`<td class="current">Up to date</td>`;
-}
-
 export function buildCareSection(title: string, statuses: CareStatus[], today: CalendarDate): Markup {
   const rows = statuses.map(
     (status) => buildMarkup`<tr>
       <td><b>${status.title}</b>${status.combinationName && ` in ${status.combinationName}`}</td>
       <td>${status.lastDate ? formatFullDate(status.lastDate) : '–'}</td>
       <td>${status.nextDueDate ? formatFullDate(status.nextDueDate) : '–'}</td>
-      ${buildStatusCell(status, today)}
+      ${STATUS_CELLS[getCareState(status, today)]}
     </tr>`,
   );
   return buildMarkup`<h2>${title}</h2><table>
