@@ -38,6 +38,8 @@ export const ROUTES = {
   health: '/health',
   horse: buildRoute<{ id: string }>('/horse'),
   horseForm: buildRoute<{ id?: string }>('/horse-form'),
+  careDates: buildRoute<{ horseId: string }>('/care-dates'),
+  weightTrend: buildRoute<{ horseId: string }>('/weight-trend'),
   rideForm: buildRoute<RideFormParams>('/ride-form'),
   healthEventForm: buildRoute<HealthEventFormParams>('/health-event-form'),
   dueItem: buildRoute<{ id: string }>('/due-item'),
@@ -52,6 +54,9 @@ export const ROUTES = {
   emergency: buildRoute<{ sectionId?: string }>('/emergency'),
   assistant: buildRoute<{ horseId?: string }>('/assistant'),
   settings: '/settings',
+  reminders: '/reminders',
+  changePassword: '/change-password',
+  deleteAccount: '/delete-account',
   backup: '/backup',
   paywall: buildRoute<{ reason?: PaywallReason }>('/paywall'),
 } as const;

@@ -7,6 +7,7 @@ import type { HealthEventItem } from '@/lib/database/healthEvents';
 import { useListHealthEventsInfiniteQuery } from '@/store/queries/recordQueries';
 
 import { combineQueries, type QueryState } from './queryState';
+import { useAppliedSearch } from './useAppliedSearch';
 import { useDueItems } from './useDueItems';
 import { useHorses } from './useHorses';
 import { usePagedRows } from './usePagedRows';
@@ -38,9 +39,10 @@ export function useHealthScreen(): HealthScreen {
   // A filter on a horse that has since been deleted or archived no longer applies.
   const horseId = activeHorses.find((horse) => horse.id === chosenFilter.horseId)?.id ?? null;
   const filter = { ...chosenFilter, horseId };
-  const isSearching = filter.search.trim() !== '';
+  const appliedSearch = useAppliedSearch(filter.search);
+  const isSearching = appliedSearch !== '';
 
-  const eventsQuery = useListHealthEventsInfiniteQuery(filter);
+  const eventsQuery = useListHealthEventsInfiniteQuery({ ...filter, search: appliedSearch });
   const { rows: events, loadMore } = usePagedRows(eventsQuery);
   const due = useDueItems(horseId);
 

@@ -3,7 +3,6 @@ import { DEFAULT_FIELDS, type Horse, type RecordFields } from '@hoofnote/domain/
 import { router } from 'expo-router';
 import type { Control } from 'react-hook-form';
 
-import { HORSE_ROUTES } from '@/constants/horseRoutes';
 import { ROUTES } from '@/constants/routes';
 import type { RecordChange } from '@/lib/database/changes';
 import { pickChangedFields } from '@/lib/forms/changedFields';
@@ -53,7 +52,7 @@ export function useHorseForm(initialHorse: Horse | null): HorseForm {
       changes: [{ action: 'create', type: 'horse', id: horseId, fields }],
       message,
       // The step replaces this form, so leaving it returns to the screen that opened the form.
-      navigate: canAddEvents ? () => router.replace(HORSE_ROUTES.careDates({ horseId })) : goBack,
+      navigate: canAddEvents ? () => router.replace(ROUTES.careDates({ horseId })) : goBack,
     };
   }
 

@@ -1,5 +1,4 @@
 import type { RecordType } from '@hoofnote/domain/records';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import isEqual from 'lodash.isequal';
 import { useEffect, useState } from 'react';
@@ -7,6 +6,7 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 import type { GenericSchema } from 'valibot';
 
 import type { RecordChange } from '@/lib/database/changes';
+import { createResolver } from '@/lib/forms/resolver';
 import { saveRecords } from '@/store/recordThunks';
 import { toastShown } from '@/store/toastSlice';
 
@@ -53,7 +53,7 @@ export function useRecordForm<Values extends FieldValues, Output>(
   const dispatch = useAppDispatch();
   const [initialValues] = useState(options.initialValues);
   const form = useForm<Values, unknown, Output>({
-    resolver: valibotResolver(options.schema),
+    resolver: createResolver(options.schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
   const action = useAction();

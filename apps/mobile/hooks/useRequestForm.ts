@@ -1,9 +1,9 @@
 import type { ErrorCode } from '@hoofnote/api-client';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type Control, type DefaultValues, type FieldPath, type FieldValues, useForm } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 
 import { getErrorCode } from '@/lib/forms/failureMessages';
+import { createResolver } from '@/lib/forms/resolver';
 
 import { useAction } from './useAction';
 import type { FormSubmission } from './useRecordForm';
@@ -31,7 +31,7 @@ export function useRequestForm<Values extends FieldValues>(
 ): RequestForm<Values> {
   const action = useAction();
   const { control, handleSubmit, setError } = useForm<Values, unknown, Values>({
-    resolver: valibotResolver(options.schema),
+    resolver: createResolver(options.schema),
     defaultValues: options.initialValues as DefaultValues<Values>,
   });
 

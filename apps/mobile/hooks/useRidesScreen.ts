@@ -9,14 +9,11 @@ import { useListRidesInfiniteQuery } from '@/store/queries/recordQueries';
 import { useGetHistorySpanQuery, useGetRideTotalsQuery } from '@/store/queries/rideQueries';
 
 import { combineQueries, type QueryState } from './queryState';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useAppliedSearch } from './useAppliedSearch';
 import { type HorseFilter, useHorseFilter } from './useHorseFilter';
 import { useHorses } from './useHorses';
 import { usePagedRows } from './usePagedRows';
 import { useToday } from './useToday';
-
-/** A search that matches nothing reads every ride, so it does not run for each keystroke. */
-const SEARCH_DELAY_MS = 200;
 
 interface RidesScreen {
   query: QueryState;
@@ -45,7 +42,7 @@ export function useRidesScreen(): RidesScreen {
   const horseFilter = useHorseFilter(horses.activeHorses);
   const { horseId } = horseFilter;
   const [search, setSearch] = useState('');
-  const appliedSearch = useDebouncedValue(search.trim(), SEARCH_DELAY_MS);
+  const appliedSearch = useAppliedSearch(search);
   const ridesQuery = useListRidesInfiniteQuery({ horseId, search: appliedSearch });
   const { rows, loadMore } = usePagedRows(ridesQuery);
   const historyQuery = useGetHistorySpanQuery();

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import { CostLineRow } from '@/components/costs/CostLineRow';
 import { CostTotalCard } from '@/components/costs/CostTotalCard';
-import { Chip } from '@/components/ui/Chip';
-import { ChipScroller } from '@/components/ui/ChipScroller';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { buildBlockItem, buildSectionItems } from '@/components/ui/listItems';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { YearChips } from '@/components/ui/YearChips';
 import { useCostsScreen } from '@/hooks/useCostsScreen';
 
 export default function CostsScreen(): ReactElement {
@@ -33,16 +32,7 @@ export default function CostsScreen(): ReactElement {
         />
       }
     >
-      <ChipScroller>
-        {years.map((option) => (
-          <Chip
-            key={option}
-            label={String(option)}
-            isSelected={option === year}
-            onPress={() => setYear(option)}
-          />
-        ))}
-      </ChipScroller>
+      <YearChips years={years} value={year} onChange={setYear} />
     </ListScreen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { SETTINGS_ROUTES } from '@/constants/settingsRoutes';
+import { ROUTES } from '@/constants/routes';
 import { useSignOut } from '@/hooks/useSignOut';
 
 export function AccountActions(): ReactElement {
@@ -16,7 +16,7 @@ export function AccountActions(): ReactElement {
         variant="danger"
         icon="trash-can-outline"
         label="Delete account"
-        onPress={() => router.navigate(SETTINGS_ROUTES.deleteAccount)}
+        onPress={() => router.navigate(ROUTES.deleteAccount)}
       />
     </>
   );

@@ -8,7 +8,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { ROUTES } from '@/constants/routes';
-import { SETTINGS_ROUTES } from '@/constants/settingsRoutes';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
 import { usePlan } from '@/hooks/usePlan';
 import { useUser } from '@/hooks/useUser';
@@ -49,7 +48,7 @@ export function AccountCard(): ReactElement {
         <ListRow
           title="Change password"
           leading={<IconTile icon="key-outline" tone="violet" />}
-          onPress={() => router.navigate(SETTINGS_ROUTES.changePassword)}
+          onPress={() => router.navigate(ROUTES.changePassword)}
         />
       )}
     </RowCard>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SETTINGS_ROUTES } from '@/constants/settingsRoutes';
+import { ROUTES } from '@/constants/routes';
 import { useUser } from '@/hooks/useUser';
 import { useGetReminderStatusQuery } from '@/store/queries/reminderQueries';
 
@@ -18,7 +18,7 @@ export function NextRemindersSection(): ReactElement | null {
   const { reminders } = status;
   const link = reminders.length > PREVIEW_COUNT && {
     detail: `See all ${reminders.length}`,
-    onPressDetail: () => router.navigate(SETTINGS_ROUTES.reminders),
+    onPressDetail: () => router.navigate(ROUTES.reminders),
   };
   return (
     <>

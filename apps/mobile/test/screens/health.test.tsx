@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { SEARCH_DELAY_MS } from '@/hooks/useAppliedSearch';
 import { createPhone } from '@/test/phone';
-import { press, renderApp, typeText } from '@/test/renderApp';
+import { advanceTime, press, renderApp, typeText } from '@/test/renderApp';
 
 async function openHealth() {
   const phone = await createPhone();
@@ -69,6 +70,7 @@ test.each([
   await openHealth();
   await press('Search health');
   await typeText('Search health', search);
+  await advanceTime(SEARCH_DELAY_MS);
   expect(listRowTitles()).toEqual([expectedTitle]);
 });
 
@@ -76,7 +78,9 @@ test('a search without results offers to clear it', async () => {
   await openHealth();
   await press('Search health');
   await typeText('Search health', 'colic');
+  await advanceTime(SEARCH_DELAY_MS);
   await press('Clear filters');
+  await advanceTime(SEARCH_DELAY_MS);
   expect(listRowTitles()).toHaveLength(4);
 });
 

@@ -26,7 +26,7 @@ async function saveEvents({ database }: Phone, label = 'Save event') {
 }
 
 async function turnOff(name: string) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', false);
+  fireEvent(screen.getByLabelText(name), 'valueChange', false);
   await advanceTime();
 }
 

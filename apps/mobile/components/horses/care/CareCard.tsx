@@ -8,7 +8,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Divider } from '@/components/ui/Divider';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Column } from '@/components/ui/Stack';
-import { HORSE_ROUTES } from '@/constants/horseRoutes';
+import { ROUTES } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { useLogCare } from '@/hooks/useLogCare';
 import { usePlan } from '@/hooks/usePlan';
@@ -36,7 +36,7 @@ export function CareCard({ horse }: { horse: Horse }): ReactElement {
                 variant="tonal"
                 shape="pill"
                 label="Enter last care dates"
-                onPress={() => openNewRecord('healthEvent', HORSE_ROUTES.careDates({ horseId: horse.id }))}
+                onPress={() => openNewRecord('healthEvent', ROUTES.careDates({ horseId: horse.id }))}
               />
             )}
             <Divider />

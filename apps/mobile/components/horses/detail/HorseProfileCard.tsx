@@ -10,7 +10,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
-import { HORSE_ROUTES } from '@/constants/horseRoutes';
+import { ROUTES } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 import { useUser } from '@/hooks/useUser';
@@ -61,7 +61,7 @@ export function HorseProfileCard({ horse }: { horse: Horse }): ReactElement {
         <Statistic
           label="Weight"
           value={weightKg ? formatWeight(weightKg, units) : null}
-          onPress={() => router.navigate(HORSE_ROUTES.weightTrend({ horseId: horse.id }))}
+          onPress={() => router.navigate(ROUTES.weightTrend({ horseId: horse.id }))}
         />
         <Statistic label="Rides" value={totals && String(totals.rideCount)} />
       </Row>

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { HORSE_ROUTES } from '@/constants/horseRoutes';
+import { ROUTES } from '@/constants/routes';
 import { useField } from '@/hooks/useField';
 import type { HorseControl } from '@/hooks/useHorseForm';
 import { useLogCare } from '@/hooks/useLogCare';
@@ -22,7 +22,7 @@ function CheckedWeightField({ horse, weightKg }: { horse: Horse; weightKg: numbe
   const action = horse.archiveReason
     ? {
         hint: 'Tap to see the checks',
-        onPress: () => router.navigate(HORSE_ROUTES.weightTrend({ horseId: horse.id })),
+        onPress: () => router.navigate(ROUTES.weightTrend({ horseId: horse.id })),
       }
     : { hint: 'Tap to log a new check', onPress: logWeight };
   return <PickerField label="Weight" icon="scale" text={text} {...action} />;
