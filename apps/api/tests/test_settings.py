@@ -19,6 +19,7 @@ def test_patch_ignores_the_plan(account):
         {"reminderHour": 24},
         {"reminderLeadDays": 2},
         {"timeZone": "Mars/Base"},
+        {"timeZone": "Factory"},
         {"currency": "usd"},
         {"units": None},
     ],

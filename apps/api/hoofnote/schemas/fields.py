@@ -10,7 +10,8 @@ from marshmallow import ValidationError, fields, validate
 MIN_YEAR = 1900
 MAX_YEAR = 2200
 MAX_EMAIL_LENGTH = 254
-TIME_ZONES = available_timezones()
+# The system's database also lists two names that are not zones, which the app's `Intl` would refuse.
+TIME_ZONES = available_timezones() - {"localtime", "Factory"}
 
 
 def validate_year(value: date) -> None:
