@@ -1,8 +1,19 @@
-from uuid import uuid4
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID, uuid4
 
 import pytest
+from sqlalchemy import text
 
+from dev.processes import wait_until
+from hoofnote.extensions import db
+from hoofnote.services.record_deletion import delete_record
+from hoofnote.services.record_types import HORSES
+from hoofnote.services.revisions import lock_user
 from tests.accounts import COLLECTIONS, format_instant, get_error
+
+COUNT_BLOCKED_QUERIES = text(
+    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 @pytest.mark.parametrize(("path", "collection"), COLLECTIONS.items())
@@ -26,6 +37,16 @@ def test_stored_record_wins_a_tie(account):
     updated_at = format_instant()
     horse_id = account.create("horses", name="Stored", updatedAt=updated_at)
     assert account.put("horses", horse_id, name="Tie", updatedAt=updated_at).json["name"] == "Stored"
+
+
+def test_write_that_waits_for_the_lock_sees_what_committed_meanwhile(app, account):
+    user_id, horse_id = UUID(account.user["id"]), account.create("horses")
+    with ThreadPoolExecutor() as pool, app.app_context():
+        lock_user(user_id)
+        write = pool.submit(account.put, "horses", horse_id)
+        wait_until(lambda: db.session.scalar(COUNT_BLOCKED_QUERIES))
+        delete_record(user_id, HORSES, UUID(horse_id))
+    assert write.result().json == {"id": horse_id, "deleted": True}
 
 
 def test_omitted_field_keeps_its_value(account):

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Exists, Table, bindparam, exists, false, i
 
 from hoofnote.models.base import Base
 from hoofnote.models.records import HealthEvent, Horse, Provider, Record, Ride, Tombstone
+from hoofnote.models.user import User
 from hoofnote.schemas.base import convert_to_camel_case
 
 OWNER_ID: ColumnElement[Any] = bindparam("owner_id")
@@ -38,11 +39,18 @@ class RecordType:
         is_target = (table.c.user_id == OWNER_ID) & (table.c.id == RECORD_ID)
         parent_exists = exists().where(Horse.user_id == OWNER_ID, Horse.id == PARENT_ID)
 
-        self.select_state = select(
+        state_columns = (
             select(table.c.updated_at).where(is_target).scalar_subquery().label("stored_updated_at"),
             build_tombstone_check(table.name, RECORD_ID).label("is_deleted"),
             (parent_exists if self.has_horse else true()).label("parent_exists"),
             build_tombstone_check(Horse.__tablename__, PARENT_ID).label("is_parent_deleted"),
+        )
+        self.select_state = select(*state_columns)
+        self.increment_revision_with_state = (
+            update(User)
+            .where(User.id == OWNER_ID, User.revision == bindparam("expected_revision"))
+            .values(revision=User.revision + 1)
+            .returning(*state_columns)
         )
         self.select_one = select(*json_columns).where(is_target)
         self.select_changes = select(*json_columns).where(

@@ -1,5 +1,6 @@
 """Last-write-wins upserts."""
 
+from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
@@ -21,6 +22,23 @@ def fetch_record(statement: Executable, parameters: dict[str, Any]) -> dict[str,
     return dict(db.session.connection().execute(statement, parameters).mappings().one())
 
 
+def reserve_revision_with_state(
+    user: User, record_type: RecordType, parameters: dict[str, Any]
+) -> tuple[int, Mapping[Any, Any]]:
+    """Lock the user's row, and return the next revision and the record's state under that lock.
+
+    A statement sees nothing that commits while it waits for a lock. One statement therefore does both only
+    if the counter still has its value from `user`, which proves that no record has changed since.
+    """
+    result = db.session.connection().execute(
+        record_type.increment_revision_with_state, {**parameters, "expected_revision": user.revision}
+    )
+    if state := result.mappings().first():
+        return user.revision + 1, state
+    revision = reserve_revisions(user.id)
+    return revision, fetch_record(record_type.select_state, parameters)
+
+
 def drop_ignored_values(user_id: UUID, values: dict[str, Any], is_parent_deleted: bool) -> dict[str, Any]:
     """An edit made offline may name a horse or a photo that is gone; the stored reference then stays."""
     ignored_names = {"created_at"}
@@ -39,9 +57,10 @@ def put_record(
     A path that writes nothing does not commit, which releases its reserved revision.
     """
     check_timestamps(values)
-    revision = reserve_revisions(user.id)
     target = {"owner_id": user.id, "record_id": record_id}
-    state = fetch_record(record_type.select_state, {**target, "parent_id": values.get("horse_id")})
+    revision, state = reserve_revision_with_state(
+        user, record_type, {**target, "parent_id": values.get("horse_id")}
+    )
     is_new = state["stored_updated_at"] is None
 
     if state["is_deleted"]:
