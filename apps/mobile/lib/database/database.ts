@@ -1,5 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+/** Random ids spread a sync page over the whole index, which the default cache of 2 MB cannot hold. */
+const PAGE_CACHE_KIB = 16_384;
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's asynchronous API that the app uses. */
@@ -35,6 +38,7 @@ export class Database implements Sql {
   /** Applies the `migrations` that the file lacks, each with its version number or not at all. */
   async migrate(migrations: readonly string[]): Promise<void> {
     await this.query('PRAGMA journal_mode = WAL');
+    await this.query(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     const [row] = await this.query<{ user_version: number }>('PRAGMA user_version');
     for (const [index, script] of migrations.entries()) {
       if (index < (row?.user_version ?? 0)) continue;
