@@ -1,16 +1,6 @@
-import type { GuideContent, GuideId, GuideSection } from '@hoofnote/guides/types';
-import type { Href } from 'expo-router';
+import type { GuideId, GuideSection } from '@hoofnote/guides/types';
 
 import type { ToneIcon } from './icons';
-import { ROUTES } from './routes';
-
-export type GuideParams = { id: GuideContent['id']; sectionId?: string };
-
-/** The address of a guide or an article, which opens at `sectionId` if given. */
-export function buildGuideRoute({ id, sectionId }: GuideParams): Href {
-  const params = sectionId ? { sectionId } : {};
-  return id === 'emergency' ? ROUTES.emergency(params) : { pathname: '/guide', params: { id, ...params } };
-}
 
 export const GUIDE_ENTRIES: Record<GuideId, ToneIcon & { topics: string; entryLabel: string }> = {
   emergency: {

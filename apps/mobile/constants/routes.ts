@@ -1,11 +1,13 @@
 /** The address of every screen, with the parameters that it reads. */
 import type { LimitedType } from '@hoofnote/domain/plans';
 import type { EventType, ProviderRole } from '@hoofnote/domain/records';
+import type { GuideContent } from '@hoofnote/guides/types';
 import type { Href } from 'expo-router';
 
 export type ProFeature = 'stats' | 'recap' | 'export' | 'assistant' | 'summary';
 export type PaywallReason = LimitedType | ProFeature;
 
+export type GuideParams = { id: GuideContent['id']; sectionId?: string };
 export type RideFormParams = { id?: string; horseId?: string };
 export type ProviderFormParams = {
   id?: string;
@@ -51,6 +53,7 @@ export const ROUTES = {
   provider: buildRoute<{ id: string }>('/provider'),
   providerForm: buildRoute<ProviderFormParams>('/provider-form'),
   guides: '/guides',
+  guide: buildRoute<GuideParams>('/guide'),
   emergency: buildRoute<{ sectionId?: string }>('/emergency'),
   assistant: buildRoute<{ horseId?: string }>('/assistant'),
   settings: '/settings',
@@ -60,3 +63,9 @@ export const ROUTES = {
   backup: '/backup',
   paywall: buildRoute<{ reason?: PaywallReason }>('/paywall'),
 } as const;
+
+/** The address of a guide or an article, which opens at `sectionId` if given. */
+export function buildGuideRoute({ id, sectionId }: GuideParams): Href {
+  const params = sectionId ? { sectionId } : {};
+  return id === 'emergency' ? ROUTES.emergency(params) : ROUTES.guide({ id, ...params });
+}

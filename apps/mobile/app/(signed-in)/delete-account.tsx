@@ -1,27 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { CardIntro } from '@/components/auth/CardIntro';
 import { DeletionEffectsCard } from '@/components/settings/DeletionEffectsCard';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { CardIntro } from '@/components/ui/CardIntro';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useDeleteAccountScreen } from '@/hooks/useDeleteAccountScreen';
 
 export default function DeleteAccountScreen(): ReactElement {
   const { email, submission } = useDeleteAccountScreen();
-  const footer = (
-    <>
-      {submission.errorMessage && <Notice tone="error" text={submission.errorMessage} />}
-      <Button
-        variant="danger"
-        label="Delete my account"
-        isBusy={submission.isSaving}
-        onPress={submission.submit}
-      />
-    </>
-  );
+  const footer = <SubmitButton variant="danger" label="Delete my account" submission={submission} />;
   return (
     <ScrollScreen header={<ScreenHeader title="Delete account" />} footer={footer}>
       <Card>

@@ -11,7 +11,7 @@ import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { GuideParams } from '@/constants/guides';
+import type { GuideParams } from '@/constants/routes';
 import { useUser } from '@/hooks/useUser';
 import { groupSections } from '@/lib/guides/sectionGroups';
 

@@ -1,17 +1,15 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, Platform, ScrollView } from 'react-native';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { EmergencyCard } from '@/components/emergency/EmergencyCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Column } from '@/components/ui/Stack';
-import { SPACING } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useLocale } from '@/hooks/useLocale';
 import { useAppDispatch } from '@/hooks/useStore';
 import { journalApi } from '@/store/queries/journalApi';
-
-import { StandaloneScreen } from './StandaloneScreen';
 
 /** Replaces the whole app after a render error. It relies on neither the navigator nor the account's data. */
 export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement | null {
@@ -20,15 +18,9 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactEleme
   const { units } = useLocale();
   const dispatch = useAppDispatch();
   const [isCardOpen, setIsCardOpen] = useState(false);
+  const closeCard = useCallback(() => setIsCardOpen(false), []);
 
-  useEffect(() => {
-    if (!isCardOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsCardOpen(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isCardOpen]);
+  useAndroidBack(closeCard, { isEnabled: isCardOpen });
 
   function restartApp(): void {
     // A cached result may be what failed to render.
@@ -37,29 +29,24 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactEleme
   }
 
   if (!isReady) return null;
-  if (isCardOpen)
-    return <EmergencyCard units={units} canNavigate={false} onBack={() => setIsCardOpen(false)} />;
+  if (isCardOpen) return <EmergencyCard units={units} canNavigate={false} onBack={closeCard} />;
   return (
-    <StandaloneScreen>
-      {(contentStyle) => (
-        <ScrollView contentContainerStyle={[contentStyle, { gap: SPACING.md }]}>
-          <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
-            <EmptyState
-              icon="horseshoe"
-              tone="warning"
-              title="Something went wrong"
-              message="Hoofnote couldn’t show this screen. Everything you saved is still on this phone."
-              action={{ label: 'Try again', icon: 'refresh', onPress: restartApp }}
-            />
-          </Column>
-          <Button
-            variant="danger"
-            icon="medical-bag"
-            label="Emergency Card"
-            onPress={() => setIsCardOpen(true)}
-          />
-        </ScrollView>
-      )}
-    </StandaloneScreen>
+    <ScrollScreen isOutsideNavigator>
+      <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
+        <EmptyState
+          icon="horseshoe"
+          tone="warning"
+          title="Something went wrong"
+          message="Hoofnote couldn’t show this screen. Everything you saved is still on this phone."
+          action={{ label: 'Try again', icon: 'refresh', onPress: restartApp }}
+        />
+      </Column>
+      <Button
+        variant="danger"
+        icon="medical-bag"
+        label="Emergency Card"
+        onPress={() => setIsCardOpen(true)}
+      />
+    </ScrollScreen>
   );
 }

@@ -12,7 +12,7 @@ export function EmergencyShortcuts(): ReactElement {
   const { query, vets, contactVet } = useVetContact();
   const isCramped = useIsCramped();
   const [vet] = vets;
-  const look = {
+  const buttonProps = {
     variant: 'emergency',
     shape: isCramped ? 'circle' : 'pill',
     style: { flexGrow: 1 },
@@ -22,14 +22,14 @@ export function EmergencyShortcuts(): ReactElement {
   return (
     <Row>
       <Button
-        {...look}
+        {...buttonProps}
         icon={isNumberMissing ? 'phone-plus' : 'phone'}
         label={isNumberMissing ? 'Add vet’s number' : 'Call vet'}
         isDisabled={query.isLoading}
         // The card reports a failed read of the vets, and retries it.
         onPress={query.isError ? openCard : () => contactVet(vet)}
       />
-      <Button {...look} icon="medical-bag" label="Emergency Card" onPress={openCard} />
+      <Button {...buttonProps} icon="medical-bag" label="Emergency Card" onPress={openCard} />
     </Row>
   );
 }

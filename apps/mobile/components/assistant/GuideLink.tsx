@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
-import { buildGuideRoute } from '@/constants/guides';
+import { buildGuideRoute } from '@/constants/routes';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 import { useUser } from '@/hooks/useUser';

@@ -3,12 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { EmailField } from '@/components/ui/fields/EmailField';
 import { PasswordField } from '@/components/ui/fields/PasswordField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import type { CredentialsForm } from '@/hooks/useCredentialsForm';
 import { useField } from '@/hooks/useField';
 import { useNextField } from '@/hooks/useNextField';
 import { NEW_PASSWORD_HINT } from '@/lib/forms/accountForms';
-
-import { SubmitButton } from './SubmitButton';
 
 interface CredentialsCardProps extends CredentialsForm {
   submitLabel: string;

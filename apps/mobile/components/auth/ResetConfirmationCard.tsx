@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardIntro } from '@/components/ui/CardIntro';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Notice } from '@/components/ui/Notice';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useField } from '@/hooks/useField';
 import { useNextField } from '@/hooks/useNextField';
 import { useResetConfirmationForm } from '@/hooks/usePasswordReset';
 import { RESET_CODE_LENGTH } from '@/lib/forms/accountForms';
 
-import { CardIntro } from './CardIntro';
 import { NewPasswordField } from './NewPasswordField';
-import { SubmitButton } from './SubmitButton';
 
 interface ResetConfirmationCardProps {
   email: string;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { CardIntro } from '@/components/ui/CardIntro';
 import { EmailField } from '@/components/ui/fields/EmailField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useField } from '@/hooks/useField';
 import { useResetRequestForm } from '@/hooks/usePasswordReset';
-
-import { CardIntro } from './CardIntro';
-import { SubmitButton } from './SubmitButton';
 
 interface ResetRequestCardProps {
   initialEmail: string;

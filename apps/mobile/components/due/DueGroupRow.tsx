@@ -1,7 +1,8 @@
 import { type DueGroup, getGroupTitle, listHorseNames } from '@hoofnote/domain/dueGroups';
 import { getDueStatus } from '@hoofnote/domain/dueStatus';
 import { formatDate } from '@hoofnote/domain/formatDates';
-import { joinDetails } from '@hoofnote/domain/text';
+import { getDueTitle } from '@hoofnote/domain/labels';
+import { formatCount, joinDetails } from '@hoofnote/domain/text';
 import { type ReactElement, useState } from 'react';
 
 import { IconTile } from '@/components/ui/IconTile';
@@ -21,7 +22,18 @@ function describeGroup(items: DueGroup<DueItem>['items']): string | null {
     : items[0].providerName;
 }
 
-export function DueGroupRow({ group: { items } }: { group: DueGroup<DueItem> }): ReactElement {
+/** The title without the horse: "Farrier" or "3 vaccines". */
+function getCareTitle(items: DueGroup<DueItem>['items']): string {
+  const titleCount = new Set(items.map(getDueTitle)).size;
+  return titleCount === 1 ? getDueTitle(items[0]) : formatCount(titleCount, 'vaccine');
+}
+
+interface DueGroupRowProps {
+  group: DueGroup<DueItem>;
+  isHorseHidden: boolean;
+}
+
+export function DueGroupRow({ group: { items }, isHorseHidden }: DueGroupRowProps): ReactElement {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const { type, nextDueDate } = items[0];
@@ -31,7 +43,7 @@ export function DueGroupRow({ group: { items } }: { group: DueGroup<DueItem> }):
   return (
     <>
       <ListRow
-        title={getGroupTitle(items)}
+        title={isHorseHidden ? getCareTitle(items) : getGroupTitle(items)}
         titleColor={isOverdue ? 'error' : 'onSurface'}
         subtitle={joinDetails(formatDate(nextDueDate, today), describeGroup(items))}
         isSubtitlePreview

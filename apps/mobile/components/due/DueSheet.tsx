@@ -1,15 +1,14 @@
-import { type DueGroup, getGroupTitle } from '@hoofnote/domain/dueGroups';
 import { toggleValue } from '@hoofnote/domain/collections';
+import { type DueGroup, getGroupTitle } from '@hoofnote/domain/dueGroups';
 import { getDueStatus } from '@hoofnote/domain/dueStatus';
 import { formatCalendarDate } from '@hoofnote/domain/formatDates';
 import { getDueTitle } from '@hoofnote/domain/labels';
 import { joinDetails } from '@hoofnote/domain/text';
 import { type ReactElement, useState } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Sheet } from '@/components/ui/Sheet';
-import { Row } from '@/components/ui/Stack';
 import { useToday } from '@/hooks/useToday';
 import type { DueItem } from '@/lib/database/dueItems';
 
@@ -25,7 +24,7 @@ export function DueSheet({
 }: Pick<DueGroup<DueItem>, 'items'> & { onClose: () => void }): ReactElement {
   const today = useToday();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
-  const chosenItems = items.filter((item) => !excludedIds.includes(item.id));
+  const selectedItems = items.filter((item) => !excludedIds.includes(item.id));
   const { nextDueDate, type } = items[0];
 
   return (
@@ -39,23 +38,20 @@ export function DueSheet({
     >
       {items.length > 1 && (
         <Disclosure
-          label={`${chosenItems.length} of ${items.length} chosen`}
+          label={`${selectedItems.length} of ${items.length} chosen`}
           isInitiallyOpen={items.length <= MAX_OPEN_ITEMS}
         >
-          <Row wrap>
-            {items.map((item) => (
-              <Chip
-                key={item.id}
-                role="checkbox"
-                label={joinDetails(item.horseName, type === 'vaccination' && getDueTitle(item))}
-                isSelected={!excludedIds.includes(item.id)}
-                onPress={() => setExcludedIds(toggleValue(excludedIds, item.id))}
-              />
-            ))}
-          </Row>
+          <ChipGroup
+            options={items.map((item) => ({
+              value: item.id,
+              label: joinDetails(item.horseName, type === 'vaccination' && getDueTitle(item)),
+            }))}
+            selection={selectedItems.map((item) => item.id)}
+            onPress={(id) => setExcludedIds(toggleValue(excludedIds, id))}
+          />
         </Disclosure>
       )}
-      <DueActions items={chosenItems} onAction={onClose} />
+      <DueActions items={selectedItems} onAction={onClose} />
     </Sheet>
   );
 }

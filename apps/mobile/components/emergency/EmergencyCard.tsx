@@ -2,19 +2,20 @@ import type { GuideUnits } from '@hoofnote/guides/types';
 import { type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
-import { StandaloneScreen } from '@/components/app/StandaloneScreen';
 import { GuideSectionCard } from '@/components/guides/GuideSectionCard';
 import { SourcesCard } from '@/components/guides/SourcesCard';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useEmergencyCard } from '@/hooks/useEmergencyCard';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { AccountContent } from './AccountContent';
-import { EmergencyHeader } from './EmergencyHeader';
+import { CallVetButton } from './CallVetButton';
 import { MedicalAlertsCard } from './MedicalAlertsCard';
 import { OtherVetsButton } from './OtherVetsButton';
 import { VitalSignsCard } from './VitalSignsCard';
@@ -34,7 +35,7 @@ export function EmergencyCard({ units, sectionId, canNavigate, onBack }: Emergen
     sectionId,
   );
   const scrollRef = useRef<ScrollView>(null);
-  const Frame = canNavigate ? Screen : StandaloneScreen;
+  const isCramped = useIsCramped();
 
   function showSection(id: string): void {
     selectSection(id);
@@ -43,7 +44,16 @@ export function EmergencyCard({ units, sectionId, canNavigate, onBack }: Emergen
 
   const header = (
     <>
-      <EmergencyHeader canNavigate={canNavigate} onBack={onBack} />
+      <ScreenHeader
+        title="Emergency Card"
+        subtitle={isCramped ? undefined : 'Works without signal'}
+        gradient="emergency"
+        onBack={onBack}
+      >
+        <AccountContent>
+          <CallVetButton canNavigate={canNavigate} />
+        </AccountContent>
+      </ScreenHeader>
       <ChipScroller>
         <Row role="radiogroup" aria-label="Emergency">
           {emergencies.map(({ id, heading, shortHeading = heading }) => (
@@ -59,7 +69,7 @@ export function EmergencyCard({ units, sectionId, canNavigate, onBack }: Emergen
     </>
   );
   return (
-    <Frame header={header}>
+    <Screen header={header} isOutsideNavigator={!canNavigate}>
       {(contentStyle) => (
         <ScrollView
           ref={scrollRef}
@@ -81,6 +91,6 @@ export function EmergencyCard({ units, sectionId, canNavigate, onBack }: Emergen
           <SourcesCard guide={guide} />
         </ScrollView>
       )}
-    </Frame>
+    </Screen>
   );
 }

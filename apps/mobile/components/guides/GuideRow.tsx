@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { buildGuideRoute, GUIDE_ENTRIES } from '@/constants/guides';
+import { GUIDE_ENTRIES } from '@/constants/guides';
+import { buildGuideRoute } from '@/constants/routes';
 import { useUser } from '@/hooks/useUser';
 
 /** Counts the emergencies, vaccines or seasons, without the general sections. */

@@ -2,7 +2,7 @@ import { EVENT_TYPE_LABELS, EVENT_TYPES } from '@hoofnote/domain/labels';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { HorseAvatar } from '@/components/horses/HorseAvatar';
+import { buildHorseOption } from '@/components/horses/buildHorseOption';
 import { Chip } from '@/components/ui/Chip';
 import { FilterBar } from '@/components/ui/FilterBar';
 import { FilterChip } from '@/components/ui/FilterChip';
@@ -25,11 +25,7 @@ export function HealthFilters({
   filter: HealthFilter;
   onChange: (changes: Partial<HealthFilter>) => void;
 }): ReactElement {
-  const horseOptions = useHorses().activeHorses.map(({ id, name, color, photoUri }) => ({
-    value: id,
-    label: name,
-    leading: <HorseAvatar color={color} photoUri={photoUri} size={32} />,
-  }));
+  const horseOptions = useHorses().activeHorses.map(buildHorseOption);
   return (
     <FilterBar
       searchLabel="Search health"

@@ -3,7 +3,7 @@ import { parseDecimal } from '@hoofnote/domain/numbers';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { ChipChoices } from '@/components/ui/fields/ChipChoices';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SuggestionField } from '@/components/ui/fields/SuggestionField';
 import { useField } from '@/hooks/useField';
 import type { VisitCardProps } from '@/hooks/useHealthEventForm';
@@ -37,12 +37,7 @@ export function DewormingCard(props: VisitCardProps): ReactElement {
 
   return (
     <Card>
-      <ChipChoices
-        role="radio"
-        options={KINDS}
-        isSelected={(kind) => kind === isEggCount}
-        onPress={onChange}
-      />
+      <ChipGroup options={KINDS} selection={isEggCount} onPress={onChange} />
       {isEggCount ? (
         <MeasurementFields {...props} label="Eggs per gram" unit="eggs/g" getHint={describeShedding} />
       ) : (

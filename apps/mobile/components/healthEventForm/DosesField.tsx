@@ -1,11 +1,10 @@
 import { toggleValue } from '@hoofnote/domain/collections';
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Divider } from '@/components/ui/Divider';
 import { Field } from '@/components/ui/fields/Field';
-import { Row } from '@/components/ui/Stack';
 import { useField } from '@/hooks/useField';
 import type { VisitCardProps } from '@/hooks/useHealthEventForm';
 import { useHorses } from '@/hooks/useHorses';
@@ -26,18 +25,15 @@ export function DosesField({ control, values }: VisitCardProps): ReactElement | 
       <Disclosure label="Who had what" isInitiallyOpen={hasSkippedDose}>
         {horses.map((horse) => (
           <Field key={horse.id} label={horse.name}>
-            <Row wrap>
-              {vaccineNames.map((name) => (
-                <Chip
-                  key={name}
-                  role="checkbox"
-                  label={name}
-                  accessibilityLabel={`${name} for ${horse.name}`}
-                  isSelected={!skippedDoses.includes(getDoseKey(horse.id, name))}
-                  onPress={() => onChange(toggleValue(skippedDoses, getDoseKey(horse.id, name)))}
-                />
-              ))}
-            </Row>
+            <ChipGroup
+              options={vaccineNames.map((name) => ({
+                value: name,
+                label: name,
+                spokenLabel: `${name} for ${horse.name}`,
+              }))}
+              selection={vaccineNames.filter((name) => !skippedDoses.includes(getDoseKey(horse.id, name)))}
+              onPress={(name) => onChange(toggleValue(skippedDoses, getDoseKey(horse.id, name)))}
+            />
           </Field>
         ))}
       </Disclosure>

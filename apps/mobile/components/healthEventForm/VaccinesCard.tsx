@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { ChipChoices } from '@/components/ui/fields/ChipChoices';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/fields/Field';
 import { SuggestionField } from '@/components/ui/fields/SuggestionField';
 import { TextField } from '@/components/ui/fields/TextField';
@@ -51,10 +51,9 @@ export function VaccinesCard(props: VisitCardProps): ReactElement {
   return (
     <Card>
       <Field label="Vaccines" error={error}>
-        <ChipChoices
-          role="checkbox"
+        <ChipGroup
           options={names.map((name) => ({ value: name, label: name }))}
-          isSelected={(name) => chosenNames.includes(name)}
+          selection={chosenNames}
           onPress={(name) => onChange(toggleValue(chosenNames, name))}
         >
           {!isExpanded && (
@@ -66,7 +65,7 @@ export function VaccinesCard(props: VisitCardProps): ReactElement {
               onPress={() => setIsExpanded(true)}
             />
           )}
-        </ChipChoices>
+        </ChipGroup>
       </Field>
       {isExpanded && <TextField {...typedVaccine} label="Another vaccine" />}
       <DosesField {...props} />

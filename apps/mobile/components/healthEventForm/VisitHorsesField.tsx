@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { HorseSelectField } from '@/components/horses/HorseSelectField';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { ChipChoices } from '@/components/ui/fields/ChipChoices';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/fields/Field';
 import { PickerField } from '@/components/ui/fields/PickerField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -40,14 +40,13 @@ export function VisitHorsesField({ control, event }: VisitCardProps): ReactEleme
     />
   );
   const horseChips = (
-    <ChipChoices
-      role="checkbox"
+    <ChipGroup
       options={activeHorses.map(({ id, name }) => ({ value: id, label: name }))}
-      isSelected={(id) => horseIds.includes(id)}
+      selection={horseIds}
       onPress={(id) => onChange(toggleValue(horseIds, id))}
     >
       {activeHorses.length <= MAX_INLINE_HORSES && allChip}
-    </ChipChoices>
+    </ChipGroup>
   );
 
   if (activeHorses.length <= MAX_INLINE_HORSES) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { RecentExportsRow } from '@/components/export/RecentExportsRow';
 import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -28,6 +29,7 @@ export function BarnRows({ providersSubtitle }: { providersSubtitle: string }): 
         badge={isPro ? undefined : <Badge tone="warning" icon="lock" label="Pro" />}
         onPress={() => openProFeature('assistant', ROUTES.assistant())}
       />
+      <RecentExportsRow />
       <ListRow
         title="Backup"
         subtitle={backup.title}

@@ -1,3 +1,4 @@
+import { DAILY_QUESTION_LIMIT } from '@hoofnote/domain/assistant';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/ui/IconTile';
@@ -13,7 +14,12 @@ const BENEFITS: (ToneIcon & { title: string; subtitle: string })[] = [
     title: 'Stats and Year in the Saddle',
     subtitle: 'See how your training is going',
   },
-  { icon: 'message-text-outline', tone: 'violet', title: 'Assistant', subtitle: '30 questions a day' },
+  {
+    icon: 'message-text-outline',
+    tone: 'violet',
+    title: 'Assistant',
+    subtitle: `${DAILY_QUESTION_LIMIT} questions a day`,
+  },
   {
     icon: 'export-variant',
     tone: 'warning',

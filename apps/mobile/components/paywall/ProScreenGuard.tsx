@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
-import { type ProFeature, ROUTES } from '@/constants/routes';
 import { usePlan } from '@/hooks/usePlan';
 
-interface ProScreenGuardProps {
-  feature: ProFeature;
+import { ProLockedState, type ProLockedStateProps } from './ProLockedState';
+
+interface ProScreenGuardProps extends ProLockedStateProps {
   title: string;
-  /** What the feature offers. */
-  message: string;
   children: ReactElement;
 }
 
@@ -19,16 +15,7 @@ export function ProScreenGuard({ feature, title, message, children }: ProScreenG
   if (usePlan().isPro) return children;
   return (
     <PlaceholderScreen title={title}>
-      <EmptyState
-        icon="lock"
-        tone="warning"
-        title="Part of Pro"
-        message={message}
-        action={{
-          label: 'See Pro plans',
-          onPress: () => router.navigate(ROUTES.paywall({ reason: feature })),
-        }}
-      />
+      <ProLockedState feature={feature} message={message} />
     </PlaceholderScreen>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ChipChoices } from '@/components/ui/fields/ChipChoices';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmailField } from '@/components/ui/fields/EmailField';
 import { Field } from '@/components/ui/fields/Field';
 import { TextField } from '@/components/ui/fields/TextField';
@@ -33,12 +33,7 @@ export function ProviderForm({
       <Card>
         <TextField {...useField(control, 'name')} label="Name" autoCapitalize="words" autoComplete="off" />
         <Field label="Role">
-          <ChipChoices
-            role="radio"
-            options={ROLE_OPTIONS}
-            isSelected={(value) => value === role.value}
-            onPress={role.onChange}
-          />
+          <ChipGroup options={ROLE_OPTIONS} selection={role.value} onPress={role.onChange} />
         </Field>
       </Card>
       <Card>

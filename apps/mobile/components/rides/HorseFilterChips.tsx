@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { HorseAvatar } from '@/components/horses/HorseAvatar';
+import { buildHorseOption } from '@/components/horses/buildHorseOption';
 import { Chip } from '@/components/ui/Chip';
 import { FilterChip } from '@/components/ui/FilterChip';
 import type { HorseFilter } from '@/hooks/useHorseFilter';
@@ -10,11 +10,7 @@ const MAX_CHIP_COUNT = 5;
 
 /** A chip for each horse in a small barn, and a sheet otherwise. */
 export function HorseFilterChips({ horses, horseId, selectHorse }: HorseFilter): ReactElement {
-  const options = horses.map((horse) => ({
-    value: horse.id,
-    label: horse.archiveReason ? `${horse.name} (archived)` : horse.name,
-    leading: <HorseAvatar color={horse.color} photoUri={horse.photoUri} size={32} />,
-  }));
+  const options = horses.map(buildHorseOption);
 
   if (options.length > MAX_CHIP_COUNT)
     return (

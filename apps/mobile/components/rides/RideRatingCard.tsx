@@ -20,7 +20,7 @@ export function RideRatingCard({ control }: { control: RideControl }): ReactElem
   return (
     <Card>
       <Field label="How did it go?" isLabelHidden error={error}>
-        <Row style={styles.spread}>
+        <Row style={styles.labels}>
           <AppText variant="label" color="onSurfaceVariant">
             How did it go?
           </AppText>
@@ -48,7 +48,7 @@ export function RideRatingCard({ control }: { control: RideControl }): ReactElem
           thumbTintColor={rating === null ? colors.controlTrack : colors.primary}
           style={styles.slider}
         />
-        <Row style={styles.spread}>
+        <Row style={styles.labels}>
           <AppText variant="caption" color="onSurfaceMuted">{`${min} Tough`}</AppText>
           <AppText variant="caption" color="onSurfaceMuted">{`Best yet ${max}`}</AppText>
         </Row>
@@ -58,6 +58,6 @@ export function RideRatingCard({ control }: { control: RideControl }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between' },
+  labels: { justifyContent: 'space-between' },
   slider: { height: MIN_TOUCH_SIZE, marginVertical: -6 },
 });

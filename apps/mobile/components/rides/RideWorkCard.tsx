@@ -2,16 +2,21 @@ import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/fields/Field';
 import { SuggestionField } from '@/components/ui/fields/SuggestionField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { Row } from '@/components/ui/Stack';
 import { useField } from '@/hooks/useField';
 import type { RideControl } from '@/hooks/useRideForm';
 import { LISTED_DISCIPLINES } from '@/lib/forms/rideForm';
 import { useListRecentDisciplinesQuery } from '@/store/queries/rideQueries';
 
 const COMMON_DURATIONS = ['30', '45', '60', '90'];
+const DURATION_OPTIONS = COMMON_DURATIONS.map((minutes) => ({
+  value: minutes,
+  label: minutes,
+  spokenLabel: `${minutes} minutes`,
+}));
 
 export function RideWorkCard({ control }: { control: RideControl }): ReactElement {
   const duration = useField(control, 'durationMin');
@@ -27,18 +32,13 @@ export function RideWorkCard({ control }: { control: RideControl }): ReactElemen
   return (
     <Card>
       <Field label="Duration in minutes">
-        <Row wrap role="radiogroup">
-          {COMMON_DURATIONS.map((minutes) => (
-            <Chip
-              key={minutes}
-              label={minutes}
-              accessibilityLabel={`${minutes} minutes`}
-              isSelected={!isOther && duration.value === minutes}
-              onPress={() => selectDuration(minutes)}
-            />
-          ))}
+        <ChipGroup
+          options={DURATION_OPTIONS}
+          selection={isOther ? null : duration.value}
+          onPress={selectDuration}
+        >
           <Chip label="Other" isSelected={isOther} onPress={() => setIsOther(true)} />
-        </Row>
+        </ChipGroup>
         {isOther && (
           <TextField
             {...duration}

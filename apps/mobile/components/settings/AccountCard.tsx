@@ -3,7 +3,6 @@ import { formatCalendarDate } from '@hoofnote/domain/formatDates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowCard } from '@/components/ui/RowCard';
@@ -26,12 +25,9 @@ export function AccountCard(): ReactElement {
     <RowCard>
       <ListRow
         title={hasPassword ? 'Signed in' : 'Signed in with Apple or Google'}
+        subtitle={email}
         leading={<IconTile icon="account-outline" tone="primary" />}
-      >
-        <AppText variant="caption" color="onSurfaceMuted" selectable style={{ alignSelf: 'stretch' }}>
-          {email}
-        </AppText>
-      </ListRow>
+      />
       <ListRow
         title={isPro ? 'Pro plan' : 'Free plan'}
         subtitle={describePlan(isPro, proExpiresAt)}

@@ -1,11 +1,10 @@
 import { formatTime } from '@hoofnote/domain/formatDates';
 import { type ReactElement, useState } from 'react';
 
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { PickerField } from '@/components/ui/fields/PickerField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocale } from '@/hooks/useLocale';
-
-import { ChipGrid } from './ChipGrid';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
@@ -31,11 +30,10 @@ export function HourField({ label, value, onChange }: HourFieldProps): ReactElem
       <PickerField label={label} text={formatHour(value)} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <ChipGrid
-            label={label}
+          <ChipGroup
             options={HOURS.map((hour) => ({ value: hour, label: formatHour(hour) }))}
-            value={value}
-            onChange={selectHour}
+            selection={value}
+            onPress={selectHour}
             columnCount={3}
           />
         </Sheet>

@@ -2,13 +2,14 @@ import type { User } from '@hoofnote/domain/records';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Divider } from '@/components/ui/Divider';
+import { Field } from '@/components/ui/fields/Field';
 import { SwitchField } from '@/components/ui/fields/SwitchField';
 import type { Option } from '@/components/ui/option';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useUser } from '@/hooks/useUser';
 
-import { ChoiceField } from './ChoiceField';
 import { HourField } from './HourField';
 
 const LEAD_TIME_OPTIONS: Option<User['reminderLeadDays']>[] = [
@@ -32,12 +33,14 @@ export function ReminderSettingsCard(): ReactElement {
       {user.reminderEnabled && (
         <>
           <Divider />
-          <ChoiceField
-            label="When"
-            options={LEAD_TIME_OPTIONS}
-            value={user.reminderLeadDays}
-            onChange={(reminderLeadDays) => changeSettings({ reminderLeadDays })}
-          />
+          <Field label="When">
+            <ChipGroup
+              options={LEAD_TIME_OPTIONS}
+              selection={user.reminderLeadDays}
+              onPress={(reminderLeadDays) => changeSettings({ reminderLeadDays })}
+              columnCount={2}
+            />
+          </Field>
           <HourField
             label="Time of day"
             value={user.reminderHour}

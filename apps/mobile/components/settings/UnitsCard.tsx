@@ -3,13 +3,13 @@ import type { Units } from '@hoofnote/domain/records';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Field } from '@/components/ui/fields/Field';
 import { SelectField } from '@/components/ui/fields/SelectField';
 import type { Option } from '@/components/ui/option';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useLocale } from '@/hooks/useLocale';
 import { useUser } from '@/hooks/useUser';
-
-import { ChoiceField } from './ChoiceField';
 
 const UNITS_OPTIONS: Option<Units>[] = [
   { value: 'metric', label: 'Metric (kg)' },
@@ -23,12 +23,14 @@ export function UnitsCard(): ReactElement {
   const currencies = listCurrencies([user.currency, locale.currency]);
   return (
     <Card>
-      <ChoiceField
-        label="Units"
-        options={UNITS_OPTIONS}
-        value={user.units}
-        onChange={(units) => changeSettings({ units })}
-      />
+      <Field label="Units">
+        <ChipGroup
+          options={UNITS_OPTIONS}
+          selection={user.units}
+          onPress={(units) => changeSettings({ units })}
+          columnCount={2}
+        />
+      </Field>
       <SelectField
         label="Currency"
         hint="Costs you’ve logged keep their amounts."

@@ -4,10 +4,21 @@ import { View, type ViewProps } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
-/** `isFlush` drops the padding, for content that reaches the card's edges. */
-export function Card({ isFlush, style, ...props }: ViewProps & { isFlush?: boolean }): ReactElement {
+interface CardProps extends ViewProps {
+  /** Drops the padding, for content that reaches the card's edges. */
+  isFlush?: boolean;
+  /** Amber, because red is reserved for overdue care and emergencies. */
+  isWarning?: boolean;
+}
+
+export function Card({ isFlush, isWarning, style, ...props }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, isFlush ? styles.flush : styles.padded, style]} {...props} />;
+  return (
+    <View
+      style={[styles.card, isFlush ? styles.flush : styles.padded, isWarning && styles.warning, style]}
+      {...props}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
@@ -20,4 +31,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   flush: { overflow: 'hidden' },
+  warning: { backgroundColor: colors.warningContainer, borderColor: colors.accent },
 }));

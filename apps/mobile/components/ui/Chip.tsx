@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
@@ -16,6 +17,7 @@ interface ChipProps {
   isSelected?: boolean;
   accessibilityLabel?: string;
   trailingIcon?: IconName;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -25,6 +27,7 @@ export function Chip({
   isSelected = false,
   accessibilityLabel,
   trailingIcon,
+  style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'onSurfaceVariant';
@@ -34,7 +37,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       accessibilityLabel={accessibilityLabel ?? label}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {role === 'checkbox' && isSelected && <Icon name="check" size={16} color={color} />}
       <AppText variant="label" color={color} style={styles.label}>

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING, type Theme } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/useTheme';
@@ -16,16 +16,18 @@ export function HeaderPanel({ children, gradient = 'header', style }: HeaderPane
   const styles = useStyles();
   const colors = useTheme().gradients[gradient];
   return (
-    <LinearGradient
-      colors={colors}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={[styles.panel, { backgroundColor: colors[1] }, style]}
-    >
+    <View style={[styles.panel, { backgroundColor: colors[1] }, style]}>
+      {/* On iOS, a view with a shadow clips only its children, so the gradient is a child. */}
+      <LinearGradient
+        colors={colors}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={[styles.glow, styles.topGlow]} />
       <View style={[styles.glow, styles.bottomGlow]} />
       {children}
-    </LinearGradient>
+    </View>
   );
 }
 

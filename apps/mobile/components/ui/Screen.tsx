@@ -17,6 +17,8 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   /** Lets the content run under the status bar. */
   isEdgeToEdge?: boolean;
+  /** Leaves out the toasts, which need the navigator to know the focused screen. */
+  isOutsideNavigator?: boolean;
 }
 
 interface ScreenProps extends ScreenFrameProps {
@@ -25,7 +27,13 @@ interface ScreenProps extends ScreenFrameProps {
 }
 
 /** Owns the backdrop, the safe areas and the footer. Screens use `ScrollScreen`, `ListScreen` or `FormScreen`. */
-export function Screen({ header, footer, isEdgeToEdge, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isEdgeToEdge,
+  isOutsideNavigator,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
@@ -54,7 +62,7 @@ export function Screen({ header, footer, isEdgeToEdge, children }: ScreenProps):
           </View>
         </KeyboardStickyView>
       )}
-      <ToastHost bottom={footer ? footerHeight : bottomInset} />
+      {!isOutsideNavigator && <ToastHost bottom={footer ? footerHeight : bottomInset} />}
     </View>
   );
 }

@@ -16,6 +16,8 @@ interface ScreenHeaderProps {
   isClosable?: boolean;
   gradient?: keyof Theme['gradients'];
   actions?: ReactNode;
+  /** Replaces going back in the navigator. */
+  onBack?: () => void;
   children?: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function ScreenHeader({
   isClosable,
   gradient,
   actions,
+  onBack = goBack,
   children,
 }: ScreenHeaderProps): ReactElement {
   return (
@@ -36,7 +39,7 @@ export function ScreenHeader({
           shape="circle"
           icon={isClosable ? 'close' : 'arrow-left'}
           label={isClosable ? 'Close' : 'Back'}
-          onPress={goBack}
+          onPress={onBack}
         />
         <Column fill>
           <AppText variant="compactTitle" color="onHeader" role="heading" numberOfLines={2}>

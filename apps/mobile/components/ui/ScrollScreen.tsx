@@ -5,6 +5,9 @@ import { SPACING } from '@/constants/theme';
 
 import { Screen, type ScreenFrameProps } from './Screen';
 
+/** Without a footer, the submit button follows the last field and its hint. */
+const INLINE_SUBMIT_HEIGHT = 88;
+
 /** A screen of cards, which keeps the focused field above the keyboard and the footer. */
 export function ScrollScreen({
   children,
@@ -14,7 +17,7 @@ export function ScrollScreen({
     <Screen {...frame}>
       {(contentStyle, footerHeight) => (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SPACING.xxl}
+          bottomOffset={(frame.footer ? footerHeight : INLINE_SUBMIT_HEIGHT) + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           contentContainerStyle={[contentStyle, { gap: SPACING.md }]}

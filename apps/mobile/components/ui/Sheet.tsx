@@ -5,10 +5,11 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { createStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -43,14 +44,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
     };
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   return (
     <BottomSheetModal

@@ -38,7 +38,7 @@ export function SwipeToDelete({ type, id, message, children }: SwipeToDeleteProp
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const rowRef = useRef<SwipeRow<unknown>>(null);
-  const [isUncovered, setIsUncovered] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
     <Swipeable
@@ -48,11 +48,11 @@ export function SwipeToDelete({ type, id, message, children }: SwipeToDeleteProp
       recalculateHiddenLayout
       rightOpenValue={-ACTION_WIDTH}
       stopRightSwipe={-ACTION_WIDTH * 1.3}
-      swipeGestureBegan={() => setIsUncovered(true)}
-      onRowDidClose={() => setIsUncovered(false)}
+      swipeGestureBegan={() => setIsOpen(true)}
+      onRowDidClose={() => setIsOpen(false)}
     >
-      <View style={[styles.back, isUncovered && styles.uncovered]}>
-        {isUncovered && (
+      <View style={[styles.back, isOpen && styles.open]}>
+        {isOpen && (
           <Touchable
             accessibilityLabel="Delete"
             onPress={() => dispatch(toastShown({ message, pendingDelete: { type, id } }))}
@@ -64,7 +64,7 @@ export function SwipeToDelete({ type, id, message, children }: SwipeToDeleteProp
       </View>
       <View style={styles.front}>
         {children}
-        {isUncovered && (
+        {isOpen && (
           <Pressable
             role="button"
             aria-label="Hide Delete"
@@ -79,7 +79,7 @@ export function SwipeToDelete({ type, id, message, children }: SwipeToDeleteProp
 
 const useStyles = createStyles(({ colors }) => ({
   back: { flex: 1, alignItems: 'flex-end' },
-  uncovered: { backgroundColor: colors.emergency },
+  open: { backgroundColor: colors.emergency },
   action: { flex: 1, width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
   front: { backgroundColor: colors.surfaceOpaque },
 }));

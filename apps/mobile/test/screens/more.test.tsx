@@ -34,6 +34,7 @@ test.each([
   ['Guides: See all', '/guides'],
   [/^Emergency Card/, '/emergency'],
   [/^Providers/, '/providers'],
+  [/^Recent exports/, '/exports'],
   [/^Backup/, '/backup'],
   [/^Settings/, '/settings'],
 ])('on the free plan, %s opens %s', async (buttonName, expectedPathname) => {

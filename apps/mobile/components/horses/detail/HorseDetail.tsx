@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/useToday';
 import { HorseFooter } from './HorseFooter';
 import { HorseHero, HorseToolbar } from './HorseHero';
 import { HorseProfileCard } from './HorseProfileCard';
-import { MedicalAlertsCard } from './MedicalAlertsCard';
+import { MedicalAlertsBanner } from './MedicalAlertsBanner';
 import { buildSegmentItems, EmptySegment, SEGMENT_OPTIONS } from './segments';
 
 export function HorseDetail({ horse }: { horse: Horse }): ReactElement {
@@ -32,7 +32,7 @@ export function HorseDetail({ horse }: { horse: Horse }): ReactElement {
       >
         <HorseHero horse={horse} onChangeHeight={setPictureHeight} />
         <HorseProfileCard horse={horse} />
-        {horse.medicalAlerts && <MedicalAlertsCard text={horse.medicalAlerts} />}
+        {horse.medicalAlerts && <MedicalAlertsBanner text={horse.medicalAlerts} />}
         <CareCard horse={horse} />
         <Segmented options={SEGMENT_OPTIONS} value={detail.segment} onChange={detail.setSegment} />
         {detail.segment === 'timeline' && <HealthSummaryButton horse={horse} />}

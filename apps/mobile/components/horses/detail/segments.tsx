@@ -40,7 +40,7 @@ export function buildSegmentItems(detail: HorseDetail, today: CalendarDate): Lis
     case 'rides':
       return buildRideSections(detail.rides, today, { hasMore: detail.hasMoreRides, isHorseHidden: true });
     case 'upcoming':
-      return buildDueSection({ title: 'Due next' }, detail.dueItems);
+      return buildDueSection({ title: 'Due next' }, detail.dueItems, { isHorseHidden: true });
   }
 }
 

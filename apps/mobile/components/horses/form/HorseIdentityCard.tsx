@@ -2,13 +2,14 @@ import { type Sex, SEX_LABELS } from '@hoofnote/domain/horseProfile';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Field } from '@/components/ui/fields/Field';
 import { TextField } from '@/components/ui/fields/TextField';
-import { Row } from '@/components/ui/Stack';
 import { useField } from '@/hooks/useField';
 import type { HorseControl } from '@/hooks/useHorseForm';
+
+const SEX_OPTIONS = (Object.keys(SEX_LABELS) as Sex[]).map((value) => ({ value, label: SEX_LABELS[value] }));
 
 export function HorseIdentityCard({ control }: { control: HorseControl }): ReactElement {
   const sex = useField(control, 'sex');
@@ -31,16 +32,11 @@ export function HorseIdentityCard({ control }: { control: HorseControl }): React
           multiline
         />
         <Field label="Sex">
-          <Row wrap role="radiogroup">
-            {(Object.keys(SEX_LABELS) as Sex[]).map((value) => (
-              <Chip
-                key={value}
-                label={SEX_LABELS[value]}
-                isSelected={sex.value === value}
-                onPress={() => sex.onChange(sex.value === value ? null : value)}
-              />
-            ))}
-          </Row>
+          <ChipGroup
+            options={SEX_OPTIONS}
+            selection={sex.value}
+            onPress={(value) => sex.onChange(sex.value === value ? null : value)}
+          />
         </Field>
         <TextField label="Registered name" {...registeredName} autoCapitalize="words" autoCorrect={false} />
         <TextField label="Microchip" {...microchip} autoCapitalize="characters" autoCorrect={false} />

@@ -12,12 +12,17 @@ import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column, Row } from '@/components/ui/Stack';
 import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
 
 import { AXIS_LABEL_WIDTH, WeightChart } from './WeightChart';
+
+const PERIOD_OPTIONS = [
+  { value: true, label: 'All time' },
+  { value: false, label: 'Latest year' },
+];
 
 export function WeightTrendCard({ checks: allChecks }: { checks: WeightChecks }): ReactElement {
   const today = useToday();
@@ -38,10 +43,7 @@ export function WeightTrendCard({ checks: allChecks }: { checks: WeightChecks })
         </AppText>
       </Column>
       {lastYearChecks.length < allChecks.length && (
-        <Row wrap role="radiogroup">
-          <Chip label="All time" isSelected={isAllTime} onPress={() => setIsAllTime(true)} />
-          <Chip label="Latest year" isSelected={!isAllTime} onPress={() => setIsAllTime(false)} />
-        </Row>
+        <ChipGroup options={PERIOD_OPTIONS} selection={isAllTime} onPress={setIsAllTime} />
       )}
       <Column>
         <WeightChart

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Stack';
 import type { ToneIcon } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Column } from './Stack';
 
 /** Says what the card that it starts is for. */
 export function CardIntro({
@@ -18,7 +19,7 @@ export function CardIntro({
       <AppText variant="compactTitle" role="heading" isCentered>
         {title}
       </AppText>
-      <AppText color="onSurfaceVariant" isCentered style={{ alignSelf: 'stretch' }}>
+      <AppText color="onSurfaceVariant" isCentered>
         {text}
       </AppText>
     </Column>

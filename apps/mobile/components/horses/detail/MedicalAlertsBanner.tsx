@@ -5,12 +5,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { createStyles } from '@/hooks/useTheme';
 
-/** Amber, because red is reserved for overdue care and emergencies. */
-export function MedicalAlertsCard({ text }: { text: string }): ReactElement {
+export function MedicalAlertsBanner({ text }: { text: string }): ReactElement {
   return (
-    <Card accessible style={useStyles().card}>
+    <Card accessible isWarning style={{ paddingVertical: SPACING.md }}>
       <Row gap="md">
         <Icon name="alert" color="warning" size={24} />
         <Column fill>
@@ -23,7 +21,3 @@ export function MedicalAlertsCard({ text }: { text: string }): ReactElement {
     </Card>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  card: { backgroundColor: colors.warningContainer, borderColor: colors.accent, paddingVertical: SPACING.md },
-}));
