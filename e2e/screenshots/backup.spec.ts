@@ -62,6 +62,7 @@ test('refused records', async ({ openDevice }) => {
   await pressButton(page, 'Add horse');
   await getField(page, 'Name').fill(LONG_NAME);
   await pressButton(page, /^Save/);
+  await expect(getButton(page, 'Skip')).toBeVisible();
   await account.putRecord('horse', { name: 'Atlas' });
   await page.context().setOffline(false);
   await page.goto('/');

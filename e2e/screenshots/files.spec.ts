@@ -89,6 +89,11 @@ test('recent exports', async ({ openDevice }) => {
   await expect(getText(page, 'Backed up')).toBeVisible();
   await captureScreen(page, 'exports');
 
+  await page.route('**/files?*', () => undefined);
+  await page.reload();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'exports-loading');
+
   await page.route('**/files?*', (route) => route.abort());
   await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();

@@ -79,9 +79,11 @@ test('a horse with history', async ({ openDevice }) => {
   await pressButton(page, /^Weight: /);
   await captureScreen(page, 'weight-trend');
   await pressButton(page, 'Back');
+  await openTab(page, 'Upcoming');
+  await captureScreen(page, 'horse-upcoming', { height: 1200 });
   await pressButton(page, 'Feed, tack, ownership and ID');
   await pressButton(page, 'Care at a glance');
-  await openTab(page, 'Upcoming');
+  await openTab(page, 'Timeline');
   await captureScreen(page, 'horse-expanded', { height: 1900 });
   await pressButton(page, 'Edit horse');
   await pressButton(page, 'More details');

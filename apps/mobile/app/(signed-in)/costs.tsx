@@ -28,7 +28,7 @@ export default function CostsScreen(): ReactElement {
         <EmptyState
           icon="cash-multiple"
           title={`No costs in ${year}`}
-          message="Add a cost when you log a health event, and it’s totalled here."
+          message="Add a cost when you log a health event, and it adds up here."
         />
       }
     >

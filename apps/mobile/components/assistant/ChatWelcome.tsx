@@ -28,7 +28,7 @@ export function ChatWelcome({
         ))}
       </RowCard>
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
-        Choose a horse, and answers use its records. The assistant does not replace your vet.
+        Choose a horse for answers that use its records. The assistant does not replace your vet.
       </AppText>
     </>
   );

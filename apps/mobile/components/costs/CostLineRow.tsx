@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { CostLine } from '@/hooks/useCostsScreen';
 import { useMoney } from '@/hooks/useMoney';
-import { createStyles, useTheme } from '@/hooks/useTheme';
 
 /** An amount, with a bar that compares it to the largest of its section. */
 export function CostLineRow({
@@ -16,8 +16,6 @@ export function CostLineRow({
   line: CostLine;
   maxAmount: number;
 }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const money = useMoney();
   return (
     <Column accessible gap="sm" style={styles.row}>
@@ -25,18 +23,12 @@ export function CostLineRow({
         <AppText variant="row">{label}</AppText>
         <AppText variant="button">{money.format(amount)}</AppText>
       </Row>
-      <View style={styles.track}>
-        <View
-          style={[styles.bar, { width: `${(100 * amount) / maxAmount}%`, backgroundColor: colors[tone] }]}
-        />
-      </View>
+      <ProgressBar fraction={amount / maxAmount} color={tone} />
     </Column>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   labels: { justifyContent: 'space-between', rowGap: 0 },
-  track: { borderRadius: RADII.pill, backgroundColor: colors.inputBackground },
-  bar: { height: 8, minWidth: 8, borderRadius: RADII.pill },
-}));
+});

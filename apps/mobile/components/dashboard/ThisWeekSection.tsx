@@ -58,7 +58,7 @@ export function ThisWeekSection(): ReactElement {
                 lastRide.discipline,
                 formatDuration(lastRide.durationMin),
               )
-            : 'Each day you ride gets a tick.'}
+            : 'Each day you ride gets a check mark.'}
         </AppText>
       </Card>
     </Column>

@@ -17,7 +17,7 @@ import { DueActions } from './DueActions';
 /** More would push the actions off a small screen. */
 const MAX_OPEN_ITEMS = 6;
 
-/** The actions of a due row. In a group, they apply to the items that stay ticked. */
+/** The actions of a due row. In a group, they apply to the items that stay selected. */
 export function DueSheet({
   items,
   onClose,

@@ -29,7 +29,7 @@ export function ExportRow({ reference, subtitle, children }: ExportRowProps): Re
         title={getFileTitle(reference.fileName)}
         subtitle={subtitle}
         spokenDetails={errorMessage ?? 'Share'}
-        leading={!isCramped && <IconTile icon="file-table-outline" tone="success" />}
+        leading={!isCramped && <IconTile icon="file-table-outline" tone="violet" />}
         trailing={
           isBusy ? (
             <ActivityIndicator color={colors.primary} aria-hidden />

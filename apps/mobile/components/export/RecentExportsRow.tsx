@@ -10,8 +10,8 @@ export function RecentExportsRow(): ReactElement {
   return (
     <ListRow
       title="Recent exports"
-      subtitle="CSV files of the last 30 days"
-      leading={<IconTile icon="file-table-outline" tone="success" />}
+      subtitle="CSV files, kept for 30 days"
+      leading={<IconTile icon="file-table-outline" tone="violet" />}
       onPress={() => router.navigate(ROUTES.exports)}
     />
   );

@@ -22,7 +22,7 @@ export function StoredExportsState({
         <EmptyState
           icon="cloud-off-outline"
           title="You’re offline"
-          message="Backed-up exports appear when you’re connected. A new export from Health works without a signal."
+          message="Backed-up exports appear when you’re connected. A new export from Health works without signal."
         />
       );
     case 'failed':

@@ -1,14 +1,11 @@
 import { EVENT_TYPE_LABELS, EVENT_TYPES } from '@hoofnote/domain/labels';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { buildHorseOption } from '@/components/horses/buildHorseOption';
-import { Chip } from '@/components/ui/Chip';
 import { FilterBar } from '@/components/ui/FilterBar';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { IconTile } from '@/components/ui/IconTile';
 import { EVENT_ICONS } from '@/constants/icons';
-import { ROUTES } from '@/constants/routes';
 import type { HealthFilter } from '@/hooks/useHealthScreen';
 import { useHorses } from '@/hooks/useHorses';
 
@@ -46,7 +43,6 @@ export function HealthFilters({
         value={filter.type}
         onChange={(type) => onChange({ type })}
       />
-      <Chip role="button" label="Costs" onPress={() => router.navigate(ROUTES.costs)} />
     </FilterBar>
   );
 }

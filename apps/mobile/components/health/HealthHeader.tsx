@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ExportButton } from '@/components/export/ExportButton';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { ROUTES } from '@/constants/routes';
+import { useExportButton } from '@/hooks/useExportButton';
 import type { HealthFilter } from '@/hooks/useHealthScreen';
 import { useLogActions } from '@/hooks/useLogActions';
 import { useMoney } from '@/hooks/useMoney';
@@ -11,6 +14,7 @@ import { useGetYearCostQuery } from '@/store/queries/healthQueries';
 
 export function HealthHeader({ filter }: { filter: HealthFilter }): ReactElement {
   const money = useMoney();
+  const exportButton = useExportButton(filter);
   const { logHealthEvent } = useLogActions(filter.horseId);
   const { data: yearCost } = useGetYearCostQuery(parseInt(useToday()));
   return (
@@ -18,17 +22,26 @@ export function HealthHeader({ filter }: { filter: HealthFilter }): ReactElement
       title="Health"
       subtitle={yearCost === undefined ? '' : `${money.format(yearCost)} this year`}
       actions={
-        <>
-          <ExportButton filter={filter} />
-          <Button
-            variant="accent"
-            shape="circle"
-            icon="plus"
-            label="Log health event"
-            onPress={logHealthEvent}
-          />
-        </>
+        <Button
+          variant="accent"
+          shape="circle"
+          icon="plus"
+          label="Log health event"
+          onPress={logHealthEvent}
+        />
       }
-    />
+    >
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'header',
+            icon: 'cash-multiple',
+            label: 'Costs',
+            onPress: () => router.navigate(ROUTES.costs),
+          },
+          { variant: 'header', icon: 'export-variant', label: 'Export CSV', ...exportButton },
+        ]}
+      />
+    </TabHeader>
   );
 }

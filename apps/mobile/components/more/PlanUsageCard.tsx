@@ -1,16 +1,19 @@
 import { FREE_LIMITS, type LimitedType } from '@hoofnote/domain/plans';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { LIMITED_TYPE_LABELS } from '@/components/plan/PlanRemainder';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Column } from '@/components/ui/Stack';
-import { RADII } from '@/constants/theme';
 import { usePlan } from '@/hooks/usePlan';
-import { createStyles } from '@/hooks/useTheme';
+
+const METER_LABELS: Record<LimitedType, string> = {
+  horse: 'Horses',
+  ride: 'Rides',
+  healthEvent: 'Health events',
+};
 
 /** What is left of each free limit. */
 export function PlanUsageCard({ lapsedNotice }: { lapsedNotice: string | null }): ReactElement {
@@ -27,25 +30,17 @@ export function PlanUsageCard({ lapsedNotice }: { lapsedNotice: string | null })
 }
 
 function LimitMeter({ type }: { type: LimitedType }): ReactElement {
-  const styles = useStyles();
   const remainingCount = usePlan().getRemaining(type);
   const limit = FREE_LIMITS[type];
   return (
     <Column accessible gap="xs">
+      <AppText variant="label" color="onSurfaceVariant">
+        {METER_LABELS[type]}
+      </AppText>
       <AppText variant="row" color={remainingCount === 0 ? 'warning' : 'onSurface'}>
         {`${remainingCount ?? '–'} of ${limit} left`}
       </AppText>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * (remainingCount ?? 0)) / limit}%` }]} />
-      </View>
-      <AppText variant="caption" color="onSurfaceMuted">
-        {LIMITED_TYPE_LABELS[type]}
-      </AppText>
+      <ProgressBar fraction={(remainingCount ?? 0) / limit} />
     </Column>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.outline },
-  bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.primary },
-}));

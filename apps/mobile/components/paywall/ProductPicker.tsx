@@ -76,5 +76,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   column: { flex: 1 },
   selected: { borderColor: colors.primary },
-  line: { justifyContent: 'space-between', minHeight: 26 },
+  line: { justifyContent: 'space-between', alignContent: 'center', minHeight: 26 },
 }));

@@ -30,7 +30,10 @@ export function HorsePhotoField({ value, onChange, color }: HorsePhotoFieldProps
           <HorsePicture
             color={color}
             photoUri={value}
-            style={[styles.picture, { height: value ? 200 : 112 }]}
+            style={[
+              styles.picture,
+              { height: value ? 200 : 112, borderWidth: 1, borderColor: colors.outline },
+            ]}
             silhouette={<Icon name="horse" size={72} color="onHeader" />}
           />
         </View>

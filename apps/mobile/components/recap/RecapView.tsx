@@ -30,8 +30,8 @@ export function RecapView({ title }: { title: string }): ReactElement {
         ) : (
           <EmptyState
             icon="horse-human"
-            title="No rides this year"
-            message={`Rides dated ${year} will fill this card. Log one, or pick another year.`}
+            title={`No rides in ${year}`}
+            message="Log a ride to fill this card, or pick another year."
           />
         )}
       </QueryContent>

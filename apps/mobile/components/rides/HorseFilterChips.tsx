@@ -25,7 +25,13 @@ export function HorseFilterChips({ horses, horseId, selectHorse }: HorseFilter):
   return (
     <>
       {[{ value: null, label: ALL_LABEL }, ...options].map(({ value, label }) => (
-        <Chip key={value} label={label} isSelected={value === horseId} onPress={() => selectHorse(value)} />
+        <Chip
+          key={value}
+          label={label}
+          lineCount={1}
+          isSelected={value === horseId}
+          onPress={() => selectHorse(value)}
+        />
       ))}
     </>
   );

@@ -20,7 +20,7 @@ export function SummaryTiles({ totals, streakWeekCount }: RideStats): ReactEleme
   return (
     <Row wrap>
       {figures.map((figure) => (
-        <Card key={figure.label} style={[styles.tile, !isCramped && styles.equalTile]}>
+        <Card key={figure.label} style={[styles.tile, isCramped ? styles.narrowTile : styles.equalTile]}>
           <Figure {...figure} />
         </Card>
       ))}
@@ -28,4 +28,8 @@ export function SummaryTiles({ totals, streakWeekCount }: RideStats): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, padding: SPACING.md }, equalTile: { flexBasis: 0 } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: SPACING.md },
+  narrowTile: { paddingHorizontal: SPACING.sm },
+  equalTile: { flexBasis: 0 },
+});

@@ -34,7 +34,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_SCALES[variant] ?? 2}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color], flexShrink: 1, maxWidth: '100%' },
+        { color: colors[color], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -12,9 +12,9 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'primary', content: 'onPrimary' },
-  tonal: { background: 'primaryContainer', content: 'primary' },
+  tonal: { background: 'primaryContainer', content: 'primary', border: 'primaryOutline' },
   surface: { background: 'surface', content: 'onSurface', border: 'outline' },
-  danger: { background: 'errorContainer', content: 'error' },
+  danger: { background: 'errorContainer', content: 'error', border: 'errorOutline' },
   text: { content: 'primary' },
   accent: { background: 'accent', content: 'onAccent' },
   header: { background: 'headerControl', content: 'onHeader', border: 'headerOutline' },

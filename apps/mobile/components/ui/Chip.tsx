@@ -17,6 +17,8 @@ interface ChipProps {
   isSelected?: boolean;
   accessibilityLabel?: string;
   trailingIcon?: IconName;
+  /** Cuts a longer label short. */
+  lineCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function Chip({
   isSelected = false,
   accessibilityLabel,
   trailingIcon,
+  lineCount,
   style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -40,7 +43,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {role === 'checkbox' && isSelected && <Icon name="check" size={16} color={color} />}
-      <AppText variant="label" color={color} style={styles.label}>
+      <AppText variant="label" color={color} numberOfLines={lineCount} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
     marginVertical: -SPACING.sm,
   },
 });

@@ -30,6 +30,7 @@ export function FilterChip<Value>({
         label={label}
         accessibilityLabel={`${title}: ${label}`}
         trailingIcon="chevron-down"
+        lineCount={1}
         isSelected={value !== null}
         onPress={() => setIsOpen(true)}
       />

@@ -21,7 +21,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** At the end of the row, or under the text when space is short. */
   badge?: ReactNode;
-  /** At the end of the row. A pressable row with neither this nor `badge` shows a chevron. */
+  /** At the end of the row. A pressable row with neither this nor `badge` shows a chevron, space permitting. */
   trailing?: ReactNode;
   /** Shown under the text. */
   children?: ReactNode;
@@ -48,11 +48,11 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </AppText>
         ) : null}
-        {isCramped && badge}
         {children}
+        {isCramped && badge}
       </Column>
       {!isCramped && badge}
-      {trailing ?? (onPress && badge === undefined && <Icon name="chevron-right" />)}
+      {trailing ?? (onPress && badge === undefined && !isCramped && <Icon name="chevron-right" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

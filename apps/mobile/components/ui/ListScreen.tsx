@@ -55,7 +55,8 @@ export function ListScreen({
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={contentStyle}
+          // Every item brings its own top margin.
+          contentContainerStyle={[contentStyle, !children && { paddingTop: 0 }]}
         />
       )}
     </Screen>

@@ -24,7 +24,10 @@ export function Notice({ text, tone = 'primary', icon }: NoticeProps): ReactElem
     <Row
       accessible
       role={isError ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
+      style={[
+        styles.notice,
+        { backgroundColor: colors[`${tone}Container`], borderColor: `${colors[tone]}24` },
+      ]}
     >
       <Icon name={icon ?? (isError ? 'alert-circle' : 'information')} color={tone} size={17} />
       <AppText variant="label" color={tone}>
@@ -35,5 +38,5 @@ export function Notice({ text, tone = 'primary', icon }: NoticeProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: RADII.input, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  notice: { borderWidth: 1, borderRadius: RADII.input, paddingHorizontal: SPACING.md, paddingVertical: 10 },
 });

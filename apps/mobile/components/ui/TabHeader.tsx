@@ -19,27 +19,33 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, overline, subtitle, actions, children }: TabHeaderProps): ReactElement {
+  const isCramped = useIsCramped();
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" color="onHeaderVariant">
+      {/* A space keeps the line's height while the subtitle loads. */}
+      {subtitle || '\u00a0'}
+    </AppText>
+  );
   return (
-    <HeaderPanel style={useIsCramped() && styles.cramped}>
-      <Row wrap style={styles.titleRow}>
-        <Column style={styles.titles}>
-          {overline && (
-            <AppText variant="overline" color="onHeaderVariant">
-              {overline}
+    <HeaderPanel style={isCramped && styles.cramped}>
+      <Column gap="xs">
+        <Row wrap style={styles.titleRow}>
+          <Column style={styles.titles}>
+            {overline && (
+              <AppText variant="overline" color="onHeaderVariant">
+                {overline}
+              </AppText>
+            )}
+            <AppText variant="title" color="onHeader" role="heading">
+              {title}
             </AppText>
-          )}
-          <AppText variant="title" color="onHeader" role="heading">
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" color="onHeaderVariant">
-              {/* A space keeps the line's height while the subtitle loads. */}
-              {subtitle || '\u00a0'}
-            </AppText>
-          )}
-        </Column>
-        <Row>{actions}</Row>
-      </Row>
+            {!isCramped && subtitleText}
+          </Column>
+          {actions}
+        </Row>
+        {/* Beside the actions, a long subtitle would push them to a line of their own. */}
+        {isCramped && subtitleText}
+      </Column>
       {children}
     </HeaderPanel>
   );

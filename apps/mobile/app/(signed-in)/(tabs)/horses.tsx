@@ -18,7 +18,7 @@ export default function HorsesScreen(): ReactElement {
       items={buildHorseItems(screen)}
       empty={
         <EmptyState
-          icon="magnify-close"
+          icon="magnify"
           title="No horse matches"
           message="Try part of a name, a breed, a color or a microchip number."
           action={{ label: 'Clear search', variant: 'tonal', onPress: () => setSearch('') }}

@@ -37,6 +37,7 @@ export function HorseToolbar({
   const styles = useStyles();
   const { colors } = useTheme();
   const height = useToolbarHeight();
+  const statusBarHeight = useSafeAreaInsets().top;
   const isCramped = useIsCramped();
   const { isPro, openProFeature } = usePlan();
   const buttonProps = { variant: 'header', shape: 'circle', style: styles.button } as const;
@@ -48,9 +49,13 @@ export function HorseToolbar({
         photoUri={horse.photoUri}
         style={[StyleSheet.absoluteFill, { height: Math.max(height, pictureHeight) }]}
       />
-      {/* Keeps the white status bar readable on a bright photo. */}
+      {/* Keeps the white status bar readable on a bright photo, and fades out below it. */}
       {horse.photoUri && (
-        <LinearGradient colors={[colors.scrim, 'transparent']} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={[colors.scrim, 'transparent']}
+          locations={[statusBarHeight / height, 1]}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <Row style={styles.buttons}>
         <Button {...buttonProps} icon="arrow-left" label="Back" onPress={goBack} />

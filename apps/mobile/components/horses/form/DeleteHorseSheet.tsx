@@ -51,7 +51,7 @@ export function DeleteHorseSheet({
           </>
         )}
         <Button variant="danger" label="Delete permanently" onPress={confirmDelete} />
-        <Button variant="text" label="Cancel" onPress={onClose} />
+        <Button variant="tonal" label="Cancel" onPress={onClose} />
       </QueryContent>
     </Sheet>
   );
