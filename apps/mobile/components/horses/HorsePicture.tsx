@@ -8,7 +8,7 @@ import { PhotoCaption } from '@/components/photos/PhotoCaption';
 import { getCoatGradient } from '@/constants/coats';
 import { usePhotoFile } from '@/hooks/usePhotoFile';
 
-export interface HorsePictureProps extends Pick<Horse, 'color' | 'photoUri'> {
+interface HorsePictureProps extends Pick<Horse, 'color' | 'photoUri'> {
   style?: StyleProp<ViewStyle>;
   /** Drawn on the coat gradient when there is no photo. */
   silhouette?: ReactNode;

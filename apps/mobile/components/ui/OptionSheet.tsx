@@ -6,7 +6,7 @@ import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
-export interface OptionSheetProps<Value> {
+interface OptionSheetProps<Value> {
   title: string;
   options: Option<Value>[];
   value: Value;

@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSt
 
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
 }
