@@ -24,15 +24,15 @@ const LAYOUT_DELAY_MS = 250;
 /** A browser has no system text size, so this doubles each text, up to the limits that `AppText` sets. */
 function enlargeText(): void {
   const maxScales: Record<number, number> = { 11: 1.1, 20: 1.5, 28: 1.3, 36: 1.2 };
-  const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')].flatMap(
-    (element, index) => {
-      const { fontFamily, fontSize } = getComputedStyle(element);
-      if (!fontFamily.includes('Inter')) return [];
-      const size = parseFloat(fontSize);
-      element.dataset.textIndex = String(index);
-      return `[data-text-index="${index}"] { font-size: ${size * (maxScales[size] ?? (size > 36 ? 1 : 2))}px !important; line-height: 1.3 !important }`;
-    },
-  );
+  const rules = [
+    ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ].flatMap((element, index) => {
+    const { fontFamily, fontSize } = getComputedStyle(element);
+    if (!fontFamily.includes('Inter')) return [];
+    const size = parseFloat(fontSize);
+    element.dataset.textIndex = String(index);
+    return `[data-text-index="${index}"] { font-size: ${size * (maxScales[size] ?? (size > 36 ? 1 : 2))}px !important; line-height: 1.3 !important }`;
+  });
   document.head.append(
     Object.assign(document.createElement('style'), { id: 'large-text', textContent: rules.join('') }),
   );

@@ -20,14 +20,20 @@ export function RideRatingCard({ control }: { control: RideControl }): ReactElem
   return (
     <Card>
       <Field label="How did it go?" isLabelHidden error={error}>
-        <Row style={styles.labels}>
+        <Row style={[styles.labels, styles.heading]}>
           <AppText variant="label" color="onSurfaceVariant">
             How did it go?
           </AppText>
-          <AppText variant="compactTitle" color={rating === null ? 'onSurfaceMuted' : 'primary'}>
-            {rating ?? '–'}
-            <AppText variant="label" color="onSurfaceMuted">{` / ${max}`}</AppText>
-          </AppText>
+          {rating === null ? (
+            <AppText variant="label" color="primary">
+              Slide to rate
+            </AppText>
+          ) : (
+            <AppText variant="compactTitle" color="primary">
+              {rating}
+              <AppText variant="label" color="onSurfaceMuted">{` / ${max}`}</AppText>
+            </AppText>
+          )}
         </Row>
         <Slider
           aria-label="Rating"
@@ -59,5 +65,6 @@ export function RideRatingCard({ control }: { control: RideControl }): ReactElem
 
 const styles = StyleSheet.create({
   labels: { justifyContent: 'space-between' },
+  heading: { minHeight: 26 },
   slider: { height: MIN_TOUCH_SIZE, marginVertical: -6 },
 });

@@ -2,14 +2,15 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 
 import { useIsCramped } from '@/hooks/useIsCramped';
 
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 
 /** Equal columns, which stack when the screen is narrow or the text is large. */
 export function SideBySide({ children }: { children: ReactNode }): ReactElement {
-  if (useIsCramped()) return <Column gap="md">{children}</Column>;
+  const isCramped = useIsCramped();
+  // Both layouts have the same elements, so that a field keeps its focus and state when the window is resized.
   return (
-    <Row style={{ alignItems: 'flex-start' }}>
-      {Children.map(children, (child) => child && <Column fill>{child}</Column>)}
-    </Row>
+    <Column gap={isCramped ? 'md' : 'sm'} style={!isCramped && { flexDirection: 'row' }}>
+      {Children.map(children, (child) => child && <Column fill={!isCramped}>{child}</Column>)}
+    </Column>
   );
 }

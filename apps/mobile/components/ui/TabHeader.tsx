@@ -20,31 +20,32 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, overline, subtitle, actions, children }: TabHeaderProps): ReactElement {
   const isCramped = useIsCramped();
-  const subtitleText = subtitle !== undefined && (
-    <AppText variant="caption" color="onHeaderVariant">
-      {/* A space keeps the line's height while the subtitle loads. */}
-      {subtitle || '\u00a0'}
-    </AppText>
-  );
+  const lines = [
+    overline && (
+      <AppText key="overline" variant="overline" color="onHeaderVariant">
+        {overline}
+      </AppText>
+    ),
+    <AppText key="title" variant="title" color="onHeader" role="heading">
+      {title}
+    </AppText>,
+    subtitle !== undefined && (
+      <AppText key="subtitle" variant="caption" color="onHeaderVariant">
+        {/* A space keeps the line's height while the subtitle loads. */}
+        {subtitle || '\u00a0'}
+      </AppText>
+    ),
+  ].filter(Boolean);
+  // When space is short, only the first line stands beside the actions, and the others get the full width.
+  const splitIndex = isCramped ? 1 : lines.length;
   return (
     <HeaderPanel style={isCramped && styles.cramped}>
-      <Column gap="xs">
-        <Row wrap style={styles.titleRow}>
-          <Column style={styles.titles}>
-            {overline && (
-              <AppText variant="overline" color="onHeaderVariant">
-                {overline}
-              </AppText>
-            )}
-            <AppText variant="title" color="onHeader" role="heading">
-              {title}
-            </AppText>
-            {!isCramped && subtitleText}
-          </Column>
+      <Column>
+        <Row style={styles.titleRow}>
+          <Column style={styles.titles}>{lines.slice(0, splitIndex)}</Column>
           {actions}
         </Row>
-        {/* Beside the actions, a long subtitle would push them to a line of their own. */}
-        {isCramped && subtitleText}
+        {lines.slice(splitIndex)}
       </Column>
       {children}
     </HeaderPanel>
@@ -53,6 +54,6 @@ export function TabHeader({ title, overline, subtitle, actions, children }: TabH
 
 const styles = StyleSheet.create({
   cramped: { padding: 14, gap: SPACING.md },
-  titleRow: { justifyContent: 'space-between' },
+  titleRow: { flexWrap: 'wrap-reverse', justifyContent: 'space-between' },
   titles: { gap: 2, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { IconName } from '@/constants/icons';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -13,6 +14,7 @@ interface PickerFieldProps extends FieldProps {
   isPlaceholder?: boolean;
   /** Without one, a chevron ends the box. */
   icon?: IconName;
+  /** Left out when space is short. */
   leading?: ReactNode;
   onPress: () => void;
 }
@@ -27,6 +29,7 @@ export function PickerField({
   ...field
 }: PickerFieldProps): ReactElement {
   const styles = useInputStyles();
+  const isCramped = useIsCramped();
   return (
     <Field {...field}>
       <Touchable
@@ -34,7 +37,7 @@ export function PickerField({
         onPress={onPress}
         style={[styles.box, styles.row, !!field.error && styles.invalid]}
       >
-        {icon ? <Icon name={icon} size={18} /> : leading}
+        {icon ? <Icon name={icon} size={18} /> : !isCramped && leading}
         <AppText variant="input" style={[styles.text, isPlaceholder && styles.placeholder]}>
           {text}
         </AppText>
