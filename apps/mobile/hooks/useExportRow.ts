@@ -1,8 +1,7 @@
 import type { ExportReference } from '@/lib/export/exportFiles';
 import { getErrorCode } from '@/lib/forms/failureMessages';
 import { shareExport } from '@/store/fileThunks';
-import { STORED_EXPORTS_TAG } from '@/store/queries/fileQueries';
-import { journalApi } from '@/store/queries/journalApi';
+import { remoteApi } from '@/store/queries/remoteApi';
 import { toastShown } from '@/store/toastSlice';
 
 import { useAction } from './useAction';
@@ -24,7 +23,7 @@ export function useExportRow(reference: ExportReference): ExportRow {
     } catch (error) {
       if (getErrorCode(error) !== 'not_found') throw error;
       dispatch(toastShown({ message: 'That export has expired. Make a new one from Health.' }));
-      dispatch(journalApi.util.invalidateTags([STORED_EXPORTS_TAG]));
+      dispatch(remoteApi.util.invalidateTags(['storedExports']));
     }
   }
 

@@ -1,6 +1,7 @@
 import type { SavedExport } from '@/lib/export/exportFiles';
 import type { StoredFile } from '@/lib/files/fileRequests';
-import { useListStoredExportsQuery, useListUploadsQuery } from '@/store/queries/fileQueries';
+import { useListUploadsQuery } from '@/store/queries/fileQueries';
+import { useListStoredExportsQuery } from '@/store/queries/remoteApi';
 
 import type { QueryState } from './queryState';
 import { useAppSelector } from './useStore';

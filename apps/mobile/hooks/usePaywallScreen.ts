@@ -3,7 +3,8 @@ import { useCallback, useState } from 'react';
 
 import type { Billing, Product, ProductId } from '@/lib/services/billing';
 import { type PurchaseOutcome, purchaseProduct, restorePurchases } from '@/store/purchaseThunks';
-import { useHasPendingPurchaseQuery, useListProductsQuery } from '@/store/queries/purchaseQueries';
+import { useHasPendingPurchaseQuery } from '@/store/queries/purchaseQueries';
+import { useListProductsQuery } from '@/store/queries/remoteApi';
 import type { AppThunk } from '@/store/types';
 
 import { goBack } from './goBack';

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { getErrorCode } from '@/lib/forms/failureMessages';
 import type { IdentityProvider } from '@/lib/services/platformSignIn';
 import { signInWithPlatform } from '@/store/authThunks';
-import { useListIdentityProvidersQuery } from '@/store/queries/identityQueries';
+import { useListIdentityProvidersQuery } from '@/store/queries/remoteApi';
 
 import { useAction } from './useAction';
 import { useServices } from './useServices';

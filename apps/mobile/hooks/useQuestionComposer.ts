@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { askAssistant, type QuestionOutcome } from '@/store/assistantThunks';
-import { useGetRemainingQuestionCountQuery } from '@/store/queries/assistantQueries';
+import { useGetRemainingQuestionCountQuery } from '@/store/queries/remoteApi';
 
 import { useAction } from './useAction';
 import { useDiscardGuard } from './useDiscardGuard';

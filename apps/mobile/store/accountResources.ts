@@ -9,6 +9,7 @@ import { createSyncTransport } from '@/lib/sync/transport';
 
 import type { Account } from './appContext';
 import { journalApi } from './queries/journalApi';
+import { remoteApi } from './queries/remoteApi';
 import { accountOpened, signedOut, type SignedOutDetails } from './sessionSlice';
 import { createSyncObserver } from './syncObserver';
 import type { AppThunk } from './types';
@@ -40,6 +41,7 @@ export function openAccount(database: Database, user: User, token: string): AppT
     };
     context.account = account;
     dispatch(journalApi.util.resetApiState());
+    dispatch(remoteApi.util.resetApiState());
     dispatch(accountOpened(user));
   };
 }

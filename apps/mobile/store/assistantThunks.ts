@@ -9,6 +9,7 @@ import { getErrorCode } from '@/lib/forms/failureMessages';
 
 import { requireAccount } from './appContext';
 import { assistantQueries } from './queries/assistantQueries';
+import { remoteApi } from './queries/remoteApi';
 import { syncNow } from './recordThunks';
 import { toastShown } from './toastSlice';
 import type { AppThunk } from './types';
@@ -21,9 +22,7 @@ export type QuestionOutcome = 'answered' | 'limitReached' | 'failed';
 function setRemainingCount(value: number): AppThunk<void> {
   return (dispatch, getState) => {
     const arg = getState().device.today;
-    dispatch(
-      assistantQueries.util.upsertQueryEntries([{ endpointName: 'getRemainingQuestionCount', arg, value }]),
-    );
+    dispatch(remoteApi.util.upsertQueryEntries([{ endpointName: 'getRemainingQuestionCount', arg, value }]));
   };
 }
 
@@ -73,6 +72,7 @@ export function askAssistant(message: string, horseId: string | null): AppThunk<
       await dispatch(addToChat(message, horseId, answer));
       return 'answered';
     } catch (error) {
+      if (context.account !== account) return 'failed';
       if (getErrorCode(error) === 'assistant_limit_reached') {
         dispatch(setRemainingCount(0));
         return 'limitReached';

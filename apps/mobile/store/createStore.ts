@@ -7,6 +7,7 @@ import type { AppContext } from './appContext';
 import { appBackgrounded, appForegrounded, connectivityChanged } from './deviceSlice';
 import { addListeners } from './listeners';
 import { journalApi } from './queries/journalApi';
+import { remoteApi } from './queries/remoteApi';
 import { rootReducer } from './rootReducer';
 import { restoreSession } from './sessionThunks';
 import type { AppDispatch, RootState } from './types';
@@ -30,7 +31,7 @@ export function createStore(services: Services): AppStore {
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(journalApi.middleware),
+        .concat(journalApi.middleware, remoteApi.middleware),
   });
 
   services.subscribeToConnectivity((isOnline) => store.dispatch(connectivityChanged(isOnline)));

@@ -2,8 +2,16 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { deviceSlice } from './deviceSlice';
 import { journalApi } from './queries/journalApi';
+import { remoteApi } from './queries/remoteApi';
 import { sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
 import { toastSlice } from './toastSlice';
 
-export const rootReducer = combineSlices(sessionSlice, deviceSlice, syncSlice, toastSlice, journalApi);
+export const rootReducer = combineSlices(
+  sessionSlice,
+  deviceSlice,
+  syncSlice,
+  toastSlice,
+  journalApi,
+  remoteApi,
+);

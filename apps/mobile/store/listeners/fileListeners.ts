@@ -6,8 +6,9 @@ import { describeUploadRefusal } from '@/lib/files/uploadMessages';
 import { getRetryDelayMs } from '@/lib/sync/backoff';
 
 import { requireFileContext } from '../fileContext';
-import { STORED_EXPORTS_TAG, UPLOADS_TAG } from '../queries/fileQueries';
+import { UPLOADS_TAG } from '../queries/fileQueries';
 import { journalApi } from '../queries/journalApi';
+import { remoteApi } from '../queries/remoteApi';
 import { accountOpened, signedOut } from '../sessionSlice';
 import { syncStatusChanged } from '../syncSlice';
 import { toastShown } from '../toastSlice';
@@ -16,7 +17,8 @@ import type { AppDispatch, StartListening } from '../types';
 function createTransferObserver(dispatch: AppDispatch): TransferObserver {
   return {
     onUploadEnded({ fileName, refusal }) {
-      dispatch(journalApi.util.invalidateTags([UPLOADS_TAG, STORED_EXPORTS_TAG]));
+      dispatch(journalApi.util.invalidateTags([UPLOADS_TAG]));
+      dispatch(remoteApi.util.invalidateTags(['storedExports']));
       const subject = fileName === null ? 'Your horse’s new photo' : 'Your export';
       if (refusal) dispatch(toastShown({ message: describeUploadRefusal(subject, refusal) }));
     },

@@ -1,34 +1,25 @@
 import { type FileUpload, listUploads } from '@/lib/database/fileUploads';
 import { getPhotoPath } from '@/lib/files/filePaths';
-import { listStoredExports, type StoredFile } from '@/lib/files/fileRequests';
 
 import { requireAccount } from '../appContext';
 import { journalApi, readDatabase } from './journalApi';
 
 export const UPLOADS_TAG = { type: 'file', id: 'uploads' } as const;
-export const STORED_EXPORTS_TAG = { type: 'file', id: 'storedExports' } as const;
 
-export const { useFindPhotoFileQuery, useListUploadsQuery, useListStoredExportsQuery } =
-  journalApi.injectEndpoints({
-    endpoints: (build) => ({
-      /** The URI of the phone's copy, or null until it is downloaded. */
-      findPhotoFile: build.query<string | null, string>({
-        queryFn: readDatabase((_database, photoId, context) =>
-          context.services.files.findUri(getPhotoPath(requireAccount(context).userId, photoId)),
-        ),
-        providesTags: (_uri, _error, photoId) => [{ type: 'file', id: photoId }],
-        // Cleanup may delete a file that nothing shows.
-        keepUnusedDataFor: 5,
-      }),
-      listUploads: build.query<FileUpload[], void>({
-        queryFn: readDatabase(listUploads),
-        providesTags: [UPLOADS_TAG],
-      }),
-      listStoredExports: build.query<StoredFile[], void>({
-        queryFn: readDatabase((_database, _argument, context) =>
-          listStoredExports(requireAccount(context).api),
-        ),
-        providesTags: [STORED_EXPORTS_TAG],
-      }),
+export const { useFindPhotoFileQuery, useListUploadsQuery } = journalApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** The URI of the phone's copy, or null until it is downloaded. */
+    findPhotoFile: build.query<string | null, string>({
+      queryFn: readDatabase((_database, photoId, context) =>
+        context.services.files.findUri(getPhotoPath(requireAccount(context).userId, photoId)),
+      ),
+      providesTags: (_uri, _error, photoId) => [{ type: 'file', id: photoId }],
+      // Cleanup may delete a file that nothing shows.
+      keepUnusedDataFor: 5,
     }),
-  });
+    listUploads: build.query<FileUpload[], void>({
+      queryFn: readDatabase(listUploads),
+      providesTags: [UPLOADS_TAG],
+    }),
+  }),
+});
