@@ -1,5 +1,6 @@
 import { getEventTitle } from '@hoofnote/domain/labels';
 import type { EventType, HealthEvent } from '@hoofnote/domain/records';
+import { useEffect, useRef } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import type { RecordChange } from '@/lib/database/changes';
@@ -50,6 +51,14 @@ export function useHealthEventForm(draft: VisitDraft): HealthEventForm {
   });
   const values = useWatch({ control: form.control }) as VisitValues;
   const history = useVisitHistory(values, draft);
+  // Weights and egg counts share one form value, so each type's numbers are kept here while another type is chosen.
+  const measurementsByTypeRef = useRef<Partial<Record<EventType, VisitValues['measurements']>>>({});
+
+  // react-hook-form revalidates only the changed field, but several of this form's errors depend on other fields.
+  useEffect(() => {
+    const invalidNames = Object.keys(form.formState.errors) as (keyof VisitValues)[];
+    if (invalidNames.length > 0) void form.trigger(invalidNames);
+  }, [form, values]);
 
   function planSave({ events }: { events: EventFields[] }): SavePlan {
     const writes = events.map((fields): RecordChange =>
@@ -76,6 +85,8 @@ export function useHealthEventForm(draft: VisitDraft): HealthEventForm {
     const prefilledIds = [initialValues.providerId, lastProviderIds[values.type] ?? ''];
     if (!event && prefilledIds.includes(values.providerId))
       form.setValue('providerId', lastProviderIds[type] ?? '');
+    measurementsByTypeRef.current[values.type] = values.measurements;
+    form.setValue('measurements', measurementsByTypeRef.current[type] ?? {});
     form.setValue('type', type, { shouldDirty: true });
     form.clearErrors();
   }

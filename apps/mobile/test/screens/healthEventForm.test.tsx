@@ -1,17 +1,12 @@
-import type { User } from '@hoofnote/domain/records';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listDueItems } from '@/lib/database/dueItems';
 import { listHealthEvents } from '@/lib/database/healthEvents';
 import { getOutboxSummary } from '@/lib/database/refusals';
 import { TEST_LOCALE } from '@/test/fakes/services';
-import { createPhone, type Phone } from '@/test/phone';
+import { createPhoneWithHorse } from '@/test/horses';
+import type { Phone } from '@/test/phone';
 import { advanceTime, pickDate, press, renderApp, selectOption, typeText } from '@/test/renderApp';
-
-async function createPhoneWithHorse(user: Partial<User> = {}) {
-  const phone = await createPhone(user);
-  return { ...phone, horseId: await phone.addRecord('horse') };
-}
 
 async function openForm(phone: Phone, type = 'Farrier') {
   const app = await renderApp(phone);
@@ -148,6 +143,22 @@ describe('fields', () => {
     expect(await saveEvents(phone)).toMatchObject([{ type: 'dental', shoeType: null }]);
   });
 
+  test('a weight does not become an egg count', async () => {
+    await openForm(await createPhoneWithHorse(), 'Weight');
+    await typeText('Weight', '540');
+    await press('Deworming', 'radio');
+    await press('Egg count', 'radio');
+    expect(screen.queryByDisplayValue('540')).toBeNull();
+  });
+
+  test('a message goes once its cause is corrected in another field', async () => {
+    await openForm(await createPhoneWithHorse(), 'Vaccination');
+    await press('Save event');
+    await press('More vaccines');
+    await typeText('Another vaccine', 'Hendra');
+    expect(screen.queryByText('Choose at least one vaccine.')).toBeNull();
+  });
+
   test('a vaccination needs a vaccine', async () => {
     await openForm(await createPhoneWithHorse(), 'Vaccination');
     await press('Save event');
@@ -183,7 +194,7 @@ describe('fields', () => {
   });
 
   test('a weight out of range names the range in the user’s units', async () => {
-    await openForm(await createPhoneWithHorse({ units: 'imperial' }), 'Weight');
+    await openForm(await createPhoneWithHorse({}, { units: 'imperial' }), 'Weight');
     await typeText('Weight', '90');
     await press('Save event');
     expect(screen.getByText('Enter a weight between 111 and 3306 lb.')).toBeOnTheScreen();
@@ -211,7 +222,7 @@ describe('fields', () => {
 
 describe('editing', () => {
   async function openWeightCheck() {
-    const phone = await createPhoneWithHorse({ units: 'imperial' });
+    const phone = await createPhoneWithHorse({}, { units: 'imperial' });
     const id = await phone.addRecord('healthEvent', {
       horseId: phone.horseId,
       type: 'weight',
@@ -226,6 +237,17 @@ describe('editing', () => {
     await typeText('Notes', 'After worming');
     expect(await saveEvents(phone)).toMatchObject([{ weightKg: 565.37, notes: 'After worming' }]);
   });
+
+  test.each([{ lotNumber: 'A123' }, { nextDueDate: '2027-09-01' }, { nextDueDate: null }])(
+    'correcting the name of a vaccine keeps %j',
+    async (fields) => {
+      const phone = await createPhoneWithHorse();
+      const id = await phone.addEvent({ type: 'vaccination', vaccineName: 'Rabis', ...fields });
+      await renderApp(phone, `/health-event-form?id=${id}`);
+      await selectOption('Vaccine', 'Rabies');
+      expect(await saveEvents(phone)).toMatchObject([{ vaccineName: 'Rabies', ...fields }]);
+    },
+  );
 
   test('nothing is queued when nothing changed', async () => {
     const phone = await openWeightCheck();

@@ -24,7 +24,7 @@ export function listCare(values: VisitValues): VisitCare[] {
     sanitizeText(values.typedVaccine),
   ]).filter(Boolean);
   return (type === 'vaccination' ? vaccineNames : [null]).map((vaccineName) => {
-    const key = getCareKey(type, vaccineName);
+    const key = getCareKey(values, vaccineName);
     const chosenDate = dueDates[key];
     return {
       key,

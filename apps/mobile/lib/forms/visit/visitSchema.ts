@@ -97,7 +97,7 @@ function buildEvents(values: VisitValues, context: VisitContext, reportError: Re
       ...event,
       ...sharedFields,
       cost: events[index - 1]?.horseId === event.horseId ? null : cost,
-      lotNumber: parseField('lotNumbers', label, lotNumbers[getCareKey(type, event.vaccineName)]),
+      lotNumber: parseField('lotNumbers', label, lotNumbers[getCareKey(values, event.vaccineName)]),
       eggsPerGram: isEggCount ? parseField(measurementPath, schemas.eggsPerGram, measurement) : null,
       weightKg: type === 'weight' ? parseField(measurementPath, schemas.weightKg, measurement) : null,
     };

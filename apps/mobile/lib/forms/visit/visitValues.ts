@@ -35,8 +35,12 @@ export interface VisitValues {
   followUpDone: boolean;
 }
 
-export function getCareKey(type: EventType, vaccineName: string | null): string {
-  return `${type}/${vaccineName ?? ''}`;
+/** The key of `typedVaccine` omits its name, so that correcting the name keeps its lot number and due date. */
+export function getCareKey(
+  { type, vaccineNames }: Pick<VisitValues, 'type' | 'vaccineNames'>,
+  vaccineName: string | null,
+): string {
+  return `${type}/${vaccineNames.find((name) => name === vaccineName) ?? ''}`;
 }
 
 export function getDoseKey(horseId: string, vaccineName: string | null): string {
@@ -77,7 +81,7 @@ export function convertEventToValues(
   decimalSeparator: DecimalSeparator,
 ): VisitValues {
   const { type, horseId, vaccineName, weightKg, eggsPerGram, nextDueDate } = event;
-  const careKey = getCareKey(type, vaccineName);
+  const careKey = getCareKey({ type, vaccineNames: [] }, vaccineName);
   const measurement = weightKg === null ? eggsPerGram : convertFromKg(weightKg, units);
   return buildVisitValues(event.date, {
     type,
