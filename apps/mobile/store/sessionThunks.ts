@@ -2,6 +2,7 @@ import { type components, sendRequest } from '@hoofnote/api-client';
 
 import { getDatabaseName, openAccountDatabase } from '@/lib/database/accountDatabase';
 import { readAppState } from '@/lib/database/appState';
+import type { Database } from '@/lib/database/database';
 import { getUser, storeServerUser } from '@/lib/database/user';
 import type { Services } from '@/lib/services/services';
 import { deleteStoredSession, readStoredSession, writeStoredSession } from '@/lib/session/storedSession';
@@ -47,12 +48,14 @@ export function restoreSession(): AppThunk {
 /** Opens the account of a `session` that the server just issued. */
 export function startSession(session: Session): AppThunk {
   return async (dispatch, _getState, { services }) => {
-    const database = await openAccountDatabase(services, session.user.id);
-    await database.runTransaction(async (transaction) => {
-      await storeServerUser(transaction, session.user);
-      await storeClockOffset(transaction, new Date(session.serverTime), new Date());
-    });
-    await storeSession(services, session);
+    async function initialize(database: Database): Promise<void> {
+      await database.runTransaction(async (transaction) => {
+        await storeServerUser(transaction, session.user);
+        await storeClockOffset(transaction, new Date(session.serverTime), new Date());
+      });
+      await storeSession(services, session);
+    }
+    const database = await openAccountDatabase(services, session.user.id, initialize);
     await dispatch(openAccount(database, await getUser(database), session.token));
   };
 }
@@ -87,10 +90,14 @@ export function eraseAccount(details: SignedOutDetails): AppThunk {
   return async (dispatch, _getState, context) => {
     const { services } = context;
     const { userId } = requireAccount(context);
-    await dispatch(closeAccount(details));
-    await services.deleteDatabase(getDatabaseName(userId));
-    await services.files.deleteAccountFiles(userId);
-    await deleteStoredSession(services.secureStore);
+    try {
+      await dispatch(closeAccount(details));
+      await services.deleteDatabase(getDatabaseName(userId));
+      await services.files.deleteAccountFiles(userId);
+    } finally {
+      // With the token and the database both left, the next launch would open the account again.
+      await deleteStoredSession(services.secureStore);
+    }
   };
 }
 

@@ -25,11 +25,13 @@ export class FakeDisk {
   readonly databases = new Map<string, SqlJsDatabase>();
   /** Statements that match are rejected, as on a full disk. */
   failingStatements: RegExp | null = null;
+  openConnectionCount = 0;
 
   openDatabase = async (name: string): Promise<SqliteConnection> => {
     const database = this.databases.get(name) ?? new (await sqlJs).Database();
     this.databases.set(name, database);
     let isOpen = true;
+    this.openConnectionCount += 1;
     const checkStatement = (source: string) => {
       if (!isOpen) throw new Error(`Database ${name} is closed.`);
       if (this.failingStatements?.test(source)) throw new Error('database or disk is full');
@@ -43,8 +45,9 @@ export class FakeDisk {
         checkStatement(source);
         return selectRows(database, source, parameters);
       },
-      async closeAsync() {
+      closeAsync: async () => {
         isOpen = false;
+        this.openConnectionCount -= 1;
       },
     };
   };
