@@ -2,8 +2,10 @@ import { FREE_LIMITS, isPro, type LimitedType } from '@hoofnote/domain/plans';
 import { type Href, router } from 'expo-router';
 
 import { type ProFeature, ROUTES } from '@/constants/routes';
+import { reclaimFreeSlot } from '@/store/pendingDeleteThunks';
 import { useGetPlanUsageQuery } from '@/store/queries/recordQueries';
 
+import { useAppDispatch } from './useStore';
 import { useUser } from './useUser';
 
 interface Plan {
@@ -17,6 +19,7 @@ interface Plan {
 }
 
 export function usePlan(): Plan {
+  const dispatch = useAppDispatch();
   const hasPro = isPro(useUser(), new Date());
   const { data: usage } = useGetPlanUsageQuery();
 
@@ -24,11 +27,18 @@ export function usePlan(): Plan {
     return hasPro || !usage ? null : FREE_LIMITS[type] - usage[type];
   }
 
+  function openNewRecord(type: LimitedType, href: Href): void {
+    if (getRemaining(type) !== 0) return router.navigate(href);
+    dispatch(reclaimFreeSlot(type)).then(
+      () => router.navigate(href),
+      () => router.navigate(ROUTES.paywall({ reason: type })),
+    );
+  }
+
   return {
     isPro: hasPro,
     getRemaining,
-    openNewRecord: (type, href) =>
-      router.navigate(getRemaining(type) === 0 ? ROUTES.paywall({ reason: type }) : href),
+    openNewRecord,
     openProFeature: (feature, href) => router.navigate(hasPro ? href : ROUTES.paywall({ reason: feature })),
   };
 }

@@ -8,6 +8,7 @@ import { storePickedPhoto } from '@/lib/files/photos';
 import { printHealthSummary } from '@/lib/summary/healthSummary';
 
 import { requireFileContext } from './fileContext';
+import { commitPendingDelete } from './pendingDeleteThunks';
 import { UPLOADS_TAG } from './queries/fileQueries';
 import { journalApi } from './queries/journalApi';
 import { syncNow } from './recordThunks';
@@ -35,6 +36,7 @@ export function retryUpload(id: string): AppThunk {
 /** Resolves with null when no event matches `filter`. */
 export function createExport(filter: HealthEventFilter, units: Units): AppThunk<Promise<SavedExport | null>> {
   return async (dispatch, getState, context) => {
+    await dispatch(commitPendingDelete());
     const options = { id: context.services.createId(), filter, units, today: getState().device.today };
     const savedExport = await saveExport(requireFileContext(context), options);
     startUploads(dispatch);
@@ -58,7 +60,8 @@ export function deleteLocalExport(id: string): AppThunk {
 }
 
 export function shareHealthSummary(horseId: string, units: Units): AppThunk {
-  return async (_dispatch, getState, context) => {
+  return async (dispatch, getState, context) => {
+    await dispatch(commitPendingDelete());
     const options = { id: context.services.createId(), horseId, units, today: getState().device.today };
     await context.services.shareFile(await printHealthSummary(requireFileContext(context), options));
   };

@@ -3,7 +3,7 @@ import { findOpenFollowUps, type SeriesEvent } from '@hoofnote/domain/followUps'
 
 import type { Database, Sql } from './database';
 import { EVENT_ITEM_JOINS, EVENT_ITEM_SELECT_LIST, type HealthEventItem } from './healthEvents';
-import { queryRecords } from './recordTables';
+import { queryRecords, removeRecords } from './recordTables';
 
 /** A health event whose follow-up is open. */
 export type DueItem = HealthEventItem & { nextDueDate: CalendarDate };
@@ -59,17 +59,29 @@ async function refreshStaleSeries(sql: Sql): Promise<void> {
   }
 }
 
-/** Every open follow-up of the horses that are not archived, by due date. */
-export function listDueItems(database: Database): Promise<DueItem[]> {
+async function selectDueItems(sql: Sql): Promise<DueItem[]> {
+  await refreshStaleSeries(sql);
+  // CROSS JOIN fixes the join order, so that SQLite starts from the few open follow-ups.
+  return queryRecords<DueItem>(
+    sql,
+    `SELECT ${EVENT_ITEM_SELECT_LIST}
+     FROM open_follow_ups CROSS JOIN health_events ON health_events.id = eventId ${EVENT_ITEM_JOINS}
+     WHERE horses.archiveReason IS NULL
+     ORDER BY nextDueDate, health_events.type, horses.searchText, vaccineName`,
+  );
+}
+
+/** Every open follow-up of the horses that are not archived, by due date, as if `excludedIds` were deleted. */
+export function listDueItems(database: Database, excludedIds: string[] = []): Promise<DueItem[]> {
   return database.runTransaction(async (transaction) => {
+    if (excludedIds.length === 0) return selectDueItems(transaction);
+    // Filtering the result would not reopen the follow-ups that an excluded event completes. The first refresh
+    // precedes the savepoint, so that the rollback keeps it.
     await refreshStaleSeries(transaction);
-    // CROSS JOIN fixes the join order, so that SQLite starts from the few open follow-ups.
-    return queryRecords<DueItem>(
-      transaction,
-      `SELECT ${EVENT_ITEM_SELECT_LIST}
-       FROM open_follow_ups CROSS JOIN health_events ON health_events.id = eventId ${EVENT_ITEM_JOINS}
-       WHERE horses.archiveReason IS NULL
-       ORDER BY nextDueDate, health_events.type, horses.searchText, vaccineName`,
-    );
+    await transaction.query('SAVEPOINT exclusion');
+    await removeRecords(transaction, 'healthEvent', excludedIds);
+    const dueItems = await selectDueItems(transaction);
+    await transaction.query('ROLLBACK TO exclusion');
+    return dueItems;
   });
 }

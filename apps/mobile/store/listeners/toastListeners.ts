@@ -9,7 +9,7 @@ import { signedOut } from '../sessionSlice';
 import { deleteCancelled, toastEnded, toastShown, undoPressed } from '../toastSlice';
 import type { StartListening } from '../types';
 
-export const TOAST_DURATION_MS = 5_000;
+const TOAST_DURATION_MS = 5_000;
 
 export function addToastListeners(startListening: StartListening): void {
   startListening({

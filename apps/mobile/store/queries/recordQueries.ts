@@ -30,7 +30,7 @@ export const recordQueries = journalApi.injectEndpoints({
       queryFn: readDatabase(listProviders),
       providesTags: ['provider'],
     }),
-    listDueItems: build.query<DueItem[], void>({
+    listDueItems: build.query<DueItem[], string[]>({
       queryFn: readDatabase(listDueItems),
       providesTags: ['healthEvent', 'horse', 'provider'],
     }),

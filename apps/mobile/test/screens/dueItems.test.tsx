@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { COLORS } from '@/constants/colors';
 import { listHealthEvents } from '@/lib/database/healthEvents';
+import { listDueRows } from '@/test/dueRows';
 import { createPhone } from '@/test/phone';
 import { pickDate, press, renderApp } from '@/test/renderApp';
 
@@ -32,10 +33,6 @@ async function openDueSheet({ isAtLimit = false } = {}) {
   const app = await renderApp(phone);
   await press(/^Farrier · Juniper/);
   return { ...phone, ...app };
-}
-
-function listDueRows() {
-  return screen.queryAllByRole('button', { name: / · Juniper, / }).map((row) => row.props.accessibilityLabel);
 }
 
 test('the Dashboard lists overdue items first, then the rest by date', async () => {
