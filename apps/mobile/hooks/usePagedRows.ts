@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useAppSelector } from './useStore';
+import { useHiddenIds } from './useHiddenIds';
 
 interface InfiniteQuery<Row> {
   data?: { pages: Row[][] };
@@ -13,7 +13,7 @@ interface InfiniteQuery<Row> {
 export function usePagedRows<Row extends { id: string }>(
   query: InfiniteQuery<Row>,
 ): { rows: Row[]; loadMore: () => void } {
-  const hiddenIds = useAppSelector((state) => state.toast.hiddenIds);
+  const hiddenIds = useHiddenIds();
   const pages = query.data?.pages;
   const rows = useMemo(
     () => pages?.flat().filter((row) => !hiddenIds.includes(row.id)) ?? [],

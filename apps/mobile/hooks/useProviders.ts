@@ -3,11 +3,11 @@ import type { Provider } from '@hoofnote/domain/records';
 import { useListProvidersQuery } from '@/store/queries/recordQueries';
 
 import type { QueryState } from './queryState';
-import { useAppSelector } from './useStore';
+import { useHiddenIds } from './useHiddenIds';
 
 /** Every provider by name, except one whose delete can still be undone. */
 export function useProviders(): { query: QueryState; providers: Provider[] } {
   const query = useListProvidersQuery();
-  const hiddenIds = useAppSelector((state) => state.toast.hiddenIds);
+  const hiddenIds = useHiddenIds();
   return { query, providers: query.data?.filter((provider) => !hiddenIds.includes(provider.id)) ?? [] };
 }

@@ -10,6 +10,7 @@ import { useGetHistorySpanQuery, useGetRideTotalsQuery } from '@/store/queries/r
 
 import { combineQueries, type QueryState } from './queryState';
 import { useAppliedSearch } from './useAppliedSearch';
+import { useHiddenIds } from './useHiddenIds';
 import { type HorseFilter, useHorseFilter } from './useHorseFilter';
 import { useHorses } from './useHorses';
 import { usePagedRows } from './usePagedRows';
@@ -47,7 +48,7 @@ export function useRidesScreen(): RidesScreen {
   const { rows, loadMore } = usePagedRows(ridesQuery);
   const historyQuery = useGetHistorySpanQuery();
   const range = getMonthRange(getYear(today), Number(today.slice(5, 7)));
-  const monthTotals = useGetRideTotalsQuery({ horseId, range }).data;
+  const monthTotals = useGetRideTotalsQuery({ horseId, range, excludedIds: useHiddenIds() }).data;
 
   return {
     query: combineQueries(ridesQuery, historyQuery, horses.query),

@@ -12,3 +12,8 @@ export function buildWhereClause(conditions: (Condition | '' | null | undefined)
     applicable.flatMap(([, ...parameters]) => parameters),
   ];
 }
+
+/** Leaves out the rides with `ids`. */
+export function buildRideExclusion(ids: string[]): Condition {
+  return ['rides.id NOT IN (SELECT value FROM json_each(?))', JSON.stringify(ids)];
+}

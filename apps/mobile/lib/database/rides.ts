@@ -2,7 +2,7 @@ import { type CalendarDate, getStartOfDay } from '@hoofnote/domain/calendar';
 import type { Ride } from '@hoofnote/domain/records';
 import { removeDuplicateNames } from '@hoofnote/domain/text';
 
-import { buildWhereClause, type Condition, PAGE_SIZE } from './conditions';
+import { buildRideExclusion, buildWhereClause, type Condition, PAGE_SIZE } from './conditions';
 import type { Sql } from './database';
 import { buildSelectList, queryRecords } from './recordTables';
 import { splitSearchTerms } from './searchText';
@@ -14,7 +14,10 @@ export type RideItem = Ride & { horseName: string; horseColor: string | null; ho
 export interface RideFilter {
   horseId?: string | null;
   search?: string;
+  excludedIds?: string[];
 }
+
+export type RideTime = Pick<Ride, 'id' | 'startedAt' | 'durationMin'>;
 
 export type RideCursor = Pick<Ride, 'startedAt' | 'id'>;
 
@@ -25,12 +28,13 @@ function buildSearchCondition(term: string): Condition {
 /** One page of rides, newest first, starting after the ride `after`. */
 export function listRides(
   sql: Sql,
-  { horseId, search }: RideFilter,
+  { horseId, search, excludedIds }: RideFilter,
   after: RideCursor | null = null,
   limit = PAGE_SIZE,
 ): Promise<RideItem[]> {
   const [whereClause, parameters] = buildWhereClause([
     horseId && ['horseId = ?', horseId],
+    excludedIds && buildRideExclusion(excludedIds),
     after && ['(startedAt, rides.id) < (?, ?)', after.startedAt, after.id],
     ...splitSearchTerms(search).map(buildSearchCondition),
   ]);
@@ -46,13 +50,12 @@ export function listRides(
 }
 
 /** The rides that start on or after `from` and before `to`. */
-export function listRideTimes(
-  sql: Sql,
-  from: CalendarDate,
-  to: CalendarDate,
-): Promise<Pick<Ride, 'startedAt' | 'durationMin'>[]> {
+export function listRideTimes(sql: Sql, from: CalendarDate, to: CalendarDate): Promise<RideTime[]> {
   const bounds = [from, to].map((date) => getStartOfDay(date).toISOString());
-  return sql.query('SELECT startedAt, durationMin FROM rides WHERE startedAt >= ? AND startedAt < ?', bounds);
+  return sql.query(
+    'SELECT id, startedAt, durationMin FROM rides WHERE startedAt >= ? AND startedAt < ?',
+    bounds,
+  );
 }
 
 /** The disciplines of the latest rides, most recent first. The number of rows read does not grow with history. */

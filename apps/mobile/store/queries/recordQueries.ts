@@ -19,6 +19,7 @@ import {
   type RideCursor,
   type RideFilter,
   type RideItem,
+  type RideTime,
 } from '@/lib/database/rides';
 
 import { journalApi, KEYSET_PAGINATION, readDatabase } from './journalApi';
@@ -52,10 +53,7 @@ export const recordQueries = journalApi.injectEndpoints({
       ),
       providesTags: ['ride', 'horse'],
     }),
-    listRideTimes: build.query<
-      Pick<Ride, 'startedAt' | 'durationMin'>[],
-      { from: CalendarDate; to: CalendarDate }
-    >({
+    listRideTimes: build.query<RideTime[], { from: CalendarDate; to: CalendarDate }>({
       queryFn: readDatabase((database, { from, to }) => listRideTimes(database, from, to)),
       providesTags: ['ride'],
     }),

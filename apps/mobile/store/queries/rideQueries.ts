@@ -1,6 +1,7 @@
 import type { HistorySpan } from '@hoofnote/domain/ridePeriods';
 import type { RideStats, RideTotals } from '@hoofnote/domain/rideStats';
 
+import { buildRideExclusion } from '@/lib/database/conditions';
 import { getYearRecap, type YearRecap } from '@/lib/database/recap';
 import { listRecentDisciplines } from '@/lib/database/rides';
 import { getRideStats, type RideStatsFilter } from '@/lib/database/rideStats';
@@ -20,8 +21,10 @@ export const {
       queryFn: readDatabase(listRecentDisciplines),
       providesTags: ['ride'],
     }),
-    getRideTotals: build.query<RideTotals, RideScope>({
-      queryFn: readDatabase((database, scope) => getRideTotals(database, scope)),
+    getRideTotals: build.query<RideTotals, RideScope & { excludedIds: string[] }>({
+      queryFn: readDatabase((database, { excludedIds, ...scope }) =>
+        getRideTotals(database, scope, buildRideExclusion(excludedIds)),
+      ),
       providesTags: ['ride'],
     }),
     getHistorySpan: build.query<HistorySpan | null, void>({

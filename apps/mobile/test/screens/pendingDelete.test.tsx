@@ -59,3 +59,24 @@ test('an export leaves the event out', async () => {
   await press(/^Export CSV/);
   expect(phone.services.shareFile).not.toHaveBeenCalled();
 });
+
+describe('a ride', () => {
+  async function deleteTodaysRide() {
+    const phone = await createPhoneWithHorse();
+    await phone.addRecord('ride', { horseId: phone.horseId, discipline: 'Hack' });
+    await renderApp(phone, '/rides');
+    await press(/Hack/);
+    await press('Delete ride');
+  }
+
+  test('leaves the month’s total', async () => {
+    await deleteTodaysRide();
+    expect(screen.getByText('None yet this month')).toBeOnTheScreen();
+  });
+
+  test('leaves the Dashboard', async () => {
+    await deleteTodaysRide();
+    await press('Dashboard', 'tab');
+    expect(screen.queryByText(/Hack|45 min/)).toBeNull();
+  });
+});
