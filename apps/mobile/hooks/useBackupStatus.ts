@@ -11,7 +11,7 @@ import { useLocale } from './useLocale';
 import { useAppSelector } from './useStore';
 import { useToday } from './useToday';
 
-export interface BackupStatus extends ToneIcon {
+interface BackupStatus extends ToneIcon {
   title: string;
   subtitle: string;
 }

@@ -1,6 +1,7 @@
 import { sumAmounts, sumCostsBy } from '@hoofnote/domain/costs';
 import { formatCalendarDate } from '@hoofnote/domain/formatDates';
 import { EVENT_TYPE_LABELS } from '@hoofnote/domain/labels';
+import { getMonthRange, getYear } from '@hoofnote/domain/ridePeriods';
 import { useState } from 'react';
 
 import type { Tone } from '@/constants/colors';
@@ -28,7 +29,7 @@ interface CostsScreen {
 }
 
 export function useCostsScreen(): CostsScreen {
-  const currentYear = parseInt(useToday());
+  const currentYear = getYear(useToday());
   const [year, setYear] = useState(currentYear);
   const firstYear = Math.min(useGetFirstCostYearQuery().data ?? currentYear, currentYear);
   const horses = useHorses();
@@ -50,7 +51,7 @@ export function useCostsScreen(): CostsScreen {
     .sort((first, second) => first.key - second.key)
     .map(({ key, amount }) => ({
       id: String(key),
-      label: formatCalendarDate(`${year}-${String(key).padStart(2, '0')}-01`, 'MMMM'),
+      label: formatCalendarDate(getMonthRange(year, key).from, 'MMMM'),
       amount,
     }));
 

@@ -1,5 +1,6 @@
 import type { ArchiveReason } from '@hoofnote/domain/horseProfile';
 import { DEFAULT_FIELDS, type Horse, type RecordFields } from '@hoofnote/domain/records';
+import { getYear } from '@hoofnote/domain/ridePeriods';
 import { router } from 'expo-router';
 import type { Control } from 'react-hook-form';
 
@@ -41,7 +42,7 @@ export function useHorseForm(initialHorse: Horse | null): HorseForm {
   const context = {
     units: useUser().units,
     decimalSeparator: useLocale().decimalSeparator,
-    currentYear: parseInt(useToday()),
+    currentYear: getYear(useToday()),
   };
 
   function planSave(fields: HorseFormOutput): SavePlan {

@@ -7,6 +7,7 @@ import { addPhoto, retryUpload } from '@/store/fileThunks';
 import { useListUploadsQuery } from '@/store/queries/fileQueries';
 
 import { useAction } from './useAction';
+import { useOpenSystemSettings } from './useOpenSystemSettings';
 import { usePhotoFile } from './usePhotoFile';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
@@ -29,7 +30,8 @@ export function useHorsePhotoField(
   onChange: (photoUri: string) => void,
 ): HorsePhotoField {
   const dispatch = useAppDispatch();
-  const { files, openSystemSettings } = useServices();
+  const { files } = useServices();
+  const openSettings = useOpenSystemSettings('Allow the camera for Hoofnote in your phone’s settings.');
   const { run, isRunning, errorMessage } = useAction();
   const [pickFailure, setPickFailure] = useState<'denied' | 'unreadable' | null>(null);
   const photoFile = usePhotoFile(photoUri);
@@ -54,6 +56,6 @@ export function useHorsePhotoField(
         }
       : null,
     pickPhoto: (source) => run(() => pickPhoto(source)),
-    openSettings: () => void openSystemSettings(),
+    openSettings,
   };
 }

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_COMFORTABLE_WIDTH = 340;
+const MIN_SIDE_BY_SIDE_WIDTH = 340;
 
 /** True on a narrow phone or with large text, where side-by-side content has to stack. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_COMFORTABLE_WIDTH;
+  return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
 }

@@ -21,7 +21,7 @@ interface PlatformSignIn {
   startSignIn: (provider: IdentityProvider) => void;
 }
 
-/** An account without a password has no other way in, so a failed request is repeated. */
+/** An account without a password has no other sign-in method, so a failed request is repeated. */
 function useIdentityProviders(): IdentityProvider[] {
   const { data = [], isError, isFetching, refetch } = useListIdentityProvidersQuery();
   useEffect(() => {

@@ -84,7 +84,9 @@ export function useRecordForm<Values extends FieldValues, Output>(
       isSaving: action.isRunning,
       errorMessage: hasFieldErrors ? 'Check the fields marked in red.' : action.errorMessage,
     },
-    saveAndClose: (plan) => action.run(() => save(plan)),
+    saveAndClose(plan) {
+      if (!exit) action.run(() => save(plan));
+    },
     deleteWithUndo(type, id, message) {
       if (exit) return;
       dispatch(toastShown({ message, pendingDelete: { type, id } }));

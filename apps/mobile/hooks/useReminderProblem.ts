@@ -2,9 +2,11 @@ import { useGetReminderStatusQuery } from '@/store/queries/reminderQueries';
 import { requestReminderPermission } from '@/store/reminderThunks';
 import { toastShown } from '@/store/toastSlice';
 
-import { useServices } from './useServices';
+import { useOpenSystemSettings } from './useOpenSystemSettings';
 import { useAppDispatch } from './useStore';
 import { useUser } from './useUser';
+
+const MANUAL_STEPS_MESSAGE = 'Allow notifications for Hoofnote in your phone’s settings.';
 
 interface ReminderProblem {
   title: string;
@@ -16,12 +18,12 @@ interface ReminderProblem {
 /** What keeps this phone from showing the reminders that the user has turned on, or null. */
 export function useReminderProblem(): ReminderProblem | null {
   const dispatch = useAppDispatch();
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings(MANUAL_STEPS_MESSAGE);
   const { reminderEnabled } = useUser();
   const { data: status, isError, refetch } = useGetReminderStatusQuery();
 
   function showManualSteps(): void {
-    dispatch(toastShown({ message: 'Allow notifications for Hoofnote in your phone’s settings.' }));
+    dispatch(toastShown({ message: MANUAL_STEPS_MESSAGE }));
   }
 
   if (!reminderEnabled) return null;
@@ -38,7 +40,7 @@ export function useReminderProblem(): ReminderProblem | null {
       title: 'Notifications are off',
       message: 'This phone blocks Hoofnote’s reminders. The Dashboard still shows what’s due.',
       actionLabel: 'Open system settings',
-      resolve: () => void openSystemSettings().catch(showManualSteps),
+      resolve: openSystemSettings,
     };
   }
   if (status?.permission === 'undetermined') {

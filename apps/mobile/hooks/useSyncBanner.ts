@@ -9,31 +9,31 @@ import { useAppSelector } from './useStore';
 /** A quick sync shows nothing, so that the screen does not jump after every save. */
 const SYNCING_DELAY_MS = 1_500;
 
-export interface SyncBannerContent {
+interface SyncBannerContent {
   icon: IconName;
   text: string;
   needsAttention?: boolean;
   progress?: number;
 }
 
-function useHasLasted(isActive: boolean, durationMs: number): boolean {
-  const [hasLasted, setHasLasted] = useState(false);
+function useIsActiveFor(isActive: boolean, durationMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
     if (!isActive) return;
-    const timer = setTimeout(() => setHasLasted(true), durationMs);
+    const timer = setTimeout(() => setHasElapsed(true), durationMs);
     return () => {
       clearTimeout(timer);
-      setHasLasted(false);
+      setHasElapsed(false);
     };
   }, [isActive, durationMs]);
-  return hasLasted;
+  return hasElapsed;
 }
 
 export function useSyncBanner(): SyncBannerContent | null {
   const isOnline = useAppSelector((state) => state.device.isOnline);
   const { status, lastOutcome } = useAppSelector((state) => state.sync);
   const blockedCount = useGetOutboxSummaryQuery().data?.blockedIds.length ?? 0;
-  const isSyncSlow = useHasLasted(status.phase === 'syncing', SYNCING_DELAY_MS);
+  const isSyncSlow = useIsActiveFor(status.phase === 'syncing', SYNCING_DELAY_MS);
 
   if (!isOnline) return { icon: 'cloud-off-outline', text: 'Offline. Changes are saved on this phone.' };
   if (status.phase === 'syncing' && status.progress !== null) {

@@ -18,9 +18,8 @@ export function connectWithToken(
   services: Services,
   token: string,
   syncEngine: SyncEngine,
-): Pick<Account, 'token' | 'api' | 'disconnectSocket'> {
+): Pick<Account, 'api' | 'disconnectSocket'> {
   return {
-    token,
     api: createApiClient({ baseUrl: services.apiUrl, fetch: services.fetch, token }),
     disconnectSocket: services.subscribeToRevisions(token, () => void syncEngine.requestSync()),
   };

@@ -7,7 +7,6 @@ import type { SyncEngine } from '@/lib/sync/syncEngine';
 /** The open resources of the signed-in account. */
 export interface Account {
   userId: string;
-  token: string;
   api: ApiClient;
   database: Database;
   syncEngine: SyncEngine;

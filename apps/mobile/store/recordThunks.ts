@@ -7,7 +7,7 @@ import { discardWrites } from '@/lib/database/refusals';
 import { saveSettings } from '@/lib/database/user';
 
 import { requireAccount } from './appContext';
-import { databaseChanged, recordsSaved } from './syncSlice';
+import { databaseChanged } from './syncSlice';
 import type { AppThunk } from './types';
 
 /** Resolves when a sync run has ended, whatever its outcome. */
@@ -30,10 +30,7 @@ export function saveRecords(changes: RecordChange[]): AppThunk {
   const changedTypes = RECORD_TYPES.filter(
     (type) => isCascade || changes.some((change) => change.type === type),
   );
-  return async (dispatch) => {
-    await dispatch(writeLocally(changedTypes, (database) => saveChanges(database, changes, new Date())));
-    dispatch(recordsSaved(changes));
-  };
+  return writeLocally(changedTypes, (database) => saveChanges(database, changes, new Date()));
 }
 
 export function changeSettings(settings: Settings): AppThunk {

@@ -1,7 +1,6 @@
 import type { RecordType } from '@hoofnote/domain/records';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { RecordChange } from '@/lib/database/changes';
 import type { SyncStatus } from '@/lib/sync/syncEngine';
 
 import { accountOpened } from './sessionSlice';
@@ -37,6 +36,3 @@ export function selectDownloadProgress({ sync: { status } }: { sync: SyncState }
 
 /** A save or a sync wrote to the database. The payload lists the record types that changed. */
 export const databaseChanged = createAction<RecordType[]>('sync/databaseChanged');
-
-/** The user saved these changes on this phone. */
-export const recordsSaved = createAction<RecordChange[]>('sync/recordsSaved');

@@ -1,7 +1,8 @@
 /** The owner's words for a horse's profile. */
 import type { CalendarDate } from './calendar';
 import type { Horse } from './records';
-import { formatCount, joinDetails, normalizeText } from './text';
+import { getYear } from './ridePeriods';
+import { formatCount, joinDetails, normalizeText, splitSearchTerms } from './text';
 import { formatHeight } from './units';
 
 export type Sex = NonNullable<Horse['sex']>;
@@ -17,7 +18,7 @@ export const ARCHIVE_REASON_LABELS: Record<ArchiveReason, string> = {
 
 /** Only the birth year is known, so every horse ages on 1 January. */
 function formatAge(birthYear: number, today: CalendarDate): string {
-  const age = parseInt(today) - birthYear;
+  const age = getYear(today) - birthYear;
   return age > 0 ? formatCount(age, 'year') : 'Foal';
 }
 
@@ -37,7 +38,7 @@ export function describeAppearance({ color, breed, sex, birthYear }: Horse): str
 
 /** Keeps the `horses` whose names, breed, color or microchip contain every word of `search`. */
 export function searchHorses(horses: Horse[], search: string): Horse[] {
-  const terms = normalizeText(search).split(' ');
+  const terms = splitSearchTerms(search);
   return horses.filter(({ name, registeredName, breed, color, microchip }) => {
     const text = normalizeText(joinDetails(name, registeredName, breed, color, microchip));
     return terms.every((term) => text.includes(term));

@@ -27,6 +27,11 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** The normalized words of `search`, all of which a match must contain. */
+export function splitSearchTerms(search = ''): string[] {
+  return normalizeText(search).split(' ').filter(Boolean);
+}
+
 /** Trims `text`, and removes NUL and lone surrogates, which the server refuses. */
 export function sanitizeText(text: string): string {
   return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1').trim();

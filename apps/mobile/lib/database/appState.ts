@@ -16,7 +16,7 @@ interface AppState {
   /** Server time minus device time. */
   clockOffsetMs: number;
   lastSyncedAt: string;
-  /** The time zone that this phone had when it last looked. */
+  /** The device's time zone at the last check. */
   deviceTimeZone: string;
 }
 

@@ -33,7 +33,7 @@ async function requireRecord(sql: Sql, type: RecordType, id: string): Promise<An
 }
 
 /** A row without outbox entries equals the server's version. */
-async function rememberServerVersion(sql: Sql, record: AnyRecord): Promise<void> {
+async function snapshotServerVersion(sql: Sql, record: AnyRecord): Promise<void> {
   if (!(await hasEntries(sql, record.id))) await storeServerVersion(sql, record);
 }
 
@@ -46,7 +46,7 @@ async function writeFields(
   const previous = action === 'update' ? await requireRecord(sql, type, id) : null;
   if (previous && isEqual(previous, { ...previous, ...fields })) return;
   if ('horseId' in fields && fields.horseId) await requireRecord(sql, 'horse', fields.horseId);
-  if (previous) await rememberServerVersion(sql, previous);
+  if (previous) await snapshotServerVersion(sql, previous);
   else if (type !== 'provider') await requireFreeSlot(sql, type, deviceTime);
 
   const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
@@ -65,7 +65,7 @@ async function deleteRecord(sql: Sql, type: RecordType, id: string): Promise<voi
   const record = await getRecord(sql, type, id);
   if (!record) return;
   if (type === 'horse') await deleteChildren(sql, id);
-  await rememberServerVersion(sql, record);
+  await snapshotServerVersion(sql, record);
   await replaceWithTombstones(sql, type, [id]);
   await enqueueWrite(sql, { target: type, targetId: id, payload: null });
 }

@@ -1,4 +1,5 @@
 import type { CostCell } from '@hoofnote/domain/costs';
+import { getYear } from '@hoofnote/domain/ridePeriods';
 
 import type { Sql } from './database';
 
@@ -25,5 +26,5 @@ export async function getFirstCostYear(sql: Sql): Promise<number | null> {
   const [row] = await sql.query<{ date: string }>(
     'SELECT date FROM health_events WHERE cost > 0 ORDER BY date LIMIT 1',
   );
-  return row ? parseInt(row.date) : null;
+  return row ? getYear(row.date) : null;
 }

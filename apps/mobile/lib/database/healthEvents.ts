@@ -1,10 +1,10 @@
 import { EVENT_TYPES } from '@hoofnote/domain/labels';
 import type { EventType, HealthEvent } from '@hoofnote/domain/records';
+import { splitSearchTerms } from '@hoofnote/domain/text';
 
 import { buildWhereClause, type Condition, PAGE_SIZE } from './conditions';
 import type { Sql } from './database';
 import { buildSelectList, queryRecords } from './recordTables';
-import { splitSearchTerms } from './searchText';
 
 export type HealthEventItem = HealthEvent & {
   horseName: string;

@@ -78,8 +78,7 @@ const CREATE_TABLES = `
   CREATE TABLE file_uploads (id TEXT PRIMARY KEY, contentType TEXT NOT NULL, fileName TEXT, refusal TEXT);
   CREATE TABLE assistant_messages (
     id TEXT PRIMARY KEY, horseId TEXT, role TEXT NOT NULL, text TEXT NOT NULL, details TEXT, createdAt TEXT NOT NULL
-  );
-  CREATE INDEX assistant_messages_by_time ON assistant_messages (createdAt)
+  )
 `;
 
 export const MIGRATIONS = [CREATE_TABLES];

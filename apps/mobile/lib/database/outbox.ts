@@ -18,7 +18,7 @@ export interface TimestampBasis {
 export type OutboxEntry = OutboxWrite & TimestampBasis & { sequence: number; refusal: ErrorCode | null };
 
 /** True for the `entry` that is refused, or that waits for a horse with a refused entry. */
-export const IS_BLOCKED = `(entry.refusal IS NOT NULL OR EXISTS (
+const IS_BLOCKED = `(entry.refusal IS NOT NULL OR EXISTS (
   SELECT 1 FROM outbox parent WHERE parent.targetId = entry.parentId AND parent.refusal IS NOT NULL))`;
 
 const IS_SUPERSEDED = `EXISTS (

@@ -1,4 +1,4 @@
-/** Records that the server refused, and the way out of a refusal. */
+/** Records that the server refused, and discarding their changes. */
 import type { ErrorCode } from '@hoofnote/api-client';
 
 import { readAppState } from './appState';

@@ -1,11 +1,10 @@
 import { type CalendarDate, getStartOfDay } from '@hoofnote/domain/calendar';
 import type { Ride } from '@hoofnote/domain/records';
-import { removeDuplicateNames } from '@hoofnote/domain/text';
+import { removeDuplicateNames, splitSearchTerms } from '@hoofnote/domain/text';
 
 import { buildRideExclusion, buildWhereClause, type Condition, PAGE_SIZE } from './conditions';
 import type { Sql } from './database';
 import { buildSelectList, queryRecords } from './recordTables';
-import { splitSearchTerms } from './searchText';
 
 const RECENT_RIDE_COUNT = 200;
 

@@ -13,8 +13,3 @@ function listSearchableValues(record: AnyRecord): (string | null)[] {
 export function buildSearchText(record: AnyRecord): string {
   return normalizeText(listSearchableValues(record).join(' '));
 }
-
-/** The words of a search, all of which a row must contain. */
-export function splitSearchTerms(search = ''): string[] {
-  return normalizeText(search).split(' ').filter(Boolean);
-}

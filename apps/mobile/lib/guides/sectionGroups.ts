@@ -1,7 +1,7 @@
 import { findVaccine } from '@hoofnote/domain/vaccines';
 import type { GuideSection } from '@hoofnote/guides/types';
 
-export interface SectionGroup {
+interface SectionGroup {
   /** Null for sections that need no heading above them. */
   title: string | null;
   sections: GuideSection[];

@@ -2,7 +2,7 @@ import type { SecureStore } from '../services/services';
 
 const SESSION_KEY = 'session';
 
-export interface StoredSession {
+interface StoredSession {
   userId: string;
   email: string;
   /** Null once the server has refused the token. The account's records stay on the phone. */

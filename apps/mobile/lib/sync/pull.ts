@@ -16,7 +16,7 @@ const PAGE_KEYS = {
   healthEvent: 'healthEvents',
 } as const;
 
-export interface PullResult {
+interface PullResult {
   changedTypes: RecordType[];
   hasMore: boolean;
   progress: number;

@@ -1,5 +1,5 @@
 /** Produces the response to `request`. `send` passes the request on to the real API. */
-export type Interceptor = (send: () => Promise<Response>, request: Request) => Promise<Response>;
+type Interceptor = (send: () => Promise<Response>, request: Request) => Promise<Response>;
 
 /** The connection between one phone and the real API. */
 export class Network {

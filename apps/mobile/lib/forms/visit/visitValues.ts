@@ -1,8 +1,9 @@
 /** The values of the Health Event Form. One visit can become several events: one for each horse and vaccine. */
 import type { CalendarDate } from '@hoofnote/domain/calendar';
 import { groupBy } from '@hoofnote/domain/collections';
+import { sumAmounts } from '@hoofnote/domain/costs';
 import { suggestNextDueDate } from '@hoofnote/domain/followUps';
-import { type DecimalSeparator, formatDecimalInput, roundToDecimals } from '@hoofnote/domain/numbers';
+import { type DecimalSeparator, formatDecimalInput } from '@hoofnote/domain/numbers';
 import type { EventType, HealthEvent, Units } from '@hoofnote/domain/records';
 import { normalizeText, removeDuplicateNames } from '@hoofnote/domain/text';
 import { convertFromKg } from '@hoofnote/domain/units';
@@ -114,10 +115,7 @@ export function convertDueItemsToValues(
   const itemsByHorse = groupBy(items, (item) => item.horseId);
   const horseIds = [...itemsByHorse.keys()];
   const costs = [...itemsByHorse.values()].map((horseItems) =>
-    roundToDecimals(
-      horseItems.reduce((sum, item) => sum + (item.cost ?? 0), 0),
-      3,
-    ),
+    sumAmounts(horseItems.map(({ cost }) => ({ amount: cost ?? 0 }))),
   );
   const vaccineNames = removeDuplicateNames(items.flatMap((item) => item.vaccineName ?? []));
   const isDue = (horseId: string, name: string): boolean =>
