@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/theme';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectDownloadProgress } from '@/store/syncSlice';
-
-import { DownloadProgressBar } from './DownloadProgressBar';
 
 export function BackupStatusCard(): ReactElement {
   const { title, subtitle, ...icon } = useBackupStatus();
@@ -20,7 +19,7 @@ export function BackupStatusCard(): ReactElement {
       <AppText variant="compactTitle" role="heading" isCentered>
         {progress === null ? title : `${title}: ${Math.floor(progress * 100)}%`}
       </AppText>
-      {progress !== null && <DownloadProgressBar progress={progress} color="primary" trackColor="outline" />}
+      {progress !== null && <ProgressBar fraction={progress} />}
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {subtitle}
       </AppText>

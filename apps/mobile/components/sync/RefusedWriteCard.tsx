@@ -27,7 +27,7 @@ const FORM_ROUTES = {
   provider: ROUTES.providerForm,
 };
 
-function listRemedies({ target, targetId, refusal, payload }: RefusedWrite): ButtonProps[] {
+function listRecoveryButtons({ target, targetId, refusal, payload }: RefusedWrite): ButtonProps[] {
   if (target === 'setting' || !payload) return [];
   if (refusal === 'plan_limit_reached' && target !== 'provider') {
     return [{ label: 'Go Pro', onPress: () => router.navigate(ROUTES.paywall({ reason: target })) }];
@@ -72,7 +72,7 @@ export function RefusedWriteCard({ write }: { write: RefusedWrite }): ReactEleme
       <ButtonRow
         buttons={[
           { variant: 'danger', label: 'Discard', onPress: () => run(discardWrite) },
-          ...listRemedies(write),
+          ...listRecoveryButtons(write),
         ]}
       />
     </Card>

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { ROUTES } from '@/constants/routes';
 import { RADII, SPACING } from '@/constants/theme';
 import { useSyncBanner } from '@/hooks/useSyncBanner';
 import { createStyles } from '@/hooks/useTheme';
-
-import { DownloadProgressBar } from './DownloadProgressBar';
 
 export function SyncBanner(): ReactElement | null {
   const styles = useStyles();
@@ -33,7 +32,7 @@ export function SyncBanner(): ReactElement | null {
         {banner.needsAttention && <Icon name="chevron-right" size={16} color={color} />}
       </Row>
       {banner.progress !== undefined && (
-        <DownloadProgressBar progress={banner.progress} color="accent" trackColor="headerOutline" />
+        <ProgressBar fraction={banner.progress} color="accent" trackColor="headerOutline" />
       )}
     </Touchable>
   );

@@ -26,9 +26,12 @@ function EventCountNotice({
 }): ReactElement {
   const summary = `Saves ${formatCount(eventCount, 'health event')}`;
   if (excessCount === 0) return <Notice text={`${summary}.`} />;
-  const remedy = `Clear ${formatCount(excessCount, 'date')}, or save to see Pro.`;
+  const instruction = `Clear ${formatCount(excessCount, 'date')}, or save to see Pro.`;
   return (
-    <Notice tone="warning" text={`${summary}, ${excessCount} more than the free plan allows. ${remedy}`} />
+    <Notice
+      tone="warning"
+      text={`${summary}, ${excessCount} more than the free plan allows. ${instruction}`}
+    />
   );
 }
 
