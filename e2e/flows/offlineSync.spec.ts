@@ -60,7 +60,7 @@ test('a ride survives a restart without the server, and uploads afterwards', asy
   await pressButton(phone, 'Save ride');
   await expect(getText(phone, 'Ride saved')).toBeVisible();
 
-  await phone.reload();
+  await phone.goto('/');
   await openTab(phone, 'Rides');
   await expect(getButton(phone, /rated 3 of 10/)).toBeVisible();
   await phone.unrouteAll();

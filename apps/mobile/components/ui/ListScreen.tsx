@@ -51,7 +51,6 @@ export function ListScreen({
             <RefreshControl {...refresh} tintColor={colors.primary} colors={[colors.primary]} />
           }
           onEndReached={onEndReached}
-          initialNumToRender={12}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -98,6 +98,8 @@ const useStyles = createStyles(({ colors }) => ({
   anchor: { height: 0, overflow: 'hidden' },
   hidden: { display: 'none' },
   list: {
+    // Keeps a long list clear of the status bar and the home bar.
+    maxHeight: '75%',
     padding: SPACING.sm,
     borderRadius: RADII.card,
     borderColor: colors.outline,
