@@ -152,6 +152,14 @@ test('paywall when the store does not approve', async ({ openDevice }) => {
   await page.reload();
   await expect(getText(page, 'Loading prices…')).toBeVisible();
   await captureScreen(page, 'paywall-loading');
+  await setBillingMode(page, 'unreachable');
+  await page.reload();
+  await expect(getText(page, 'Couldn’t get the prices from the store.')).toBeVisible();
+  await captureScreen(page, 'paywall-no-prices');
+  await setBillingMode(page, 'none');
+  await page.reload();
+  await expect(getText(page, /unavailable|aren’t available/)).toBeVisible();
+  await captureScreen(page, 'paywall-no-store');
 });
 
 test('paywall after Pro has lapsed', async ({ openDevice }) => {

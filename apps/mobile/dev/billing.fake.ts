@@ -4,7 +4,7 @@ import type { Billing, Purchase } from '@/lib/services/billing';
 import type { SecureStore } from '@/lib/services/services';
 
 const PURCHASES_KEY = 'fakePurchases';
-/** Set to `cancel`, `fail` or `hang` to see the Paywall's other states. */
+/** Set to `cancel`, `fail`, `hang` or `unreachable` to see the Paywall's other states. */
 const MODE_KEY = 'fakeBillingMode';
 
 /** A store that approves every purchase by default. Only the development API accepts its receipts. */
@@ -15,7 +15,9 @@ export function createFakeBilling(storage: SecureStore): Billing {
 
   return {
     async getProducts() {
-      if ((await storage.getItemAsync(MODE_KEY)) === 'hang') return new Promise(() => {});
+      const mode = await storage.getItemAsync(MODE_KEY);
+      if (mode === 'hang') return new Promise(() => {});
+      if (mode === 'unreachable') throw new Error(`${MODE_KEY} is "unreachable".`);
       return [
         { id: 'pro_annual', price: 39.99, priceText: '$39.99' },
         { id: 'pro_monthly', price: 4.99, priceText: '$4.99' },

@@ -23,6 +23,10 @@ function findApiUrl(): string {
 const apiUrl = (process.env.EXPO_PUBLIC_API_URL as string | undefined) ?? findApiUrl();
 const services = { ...createDeviceServices(apiUrl), ...(Platform.OS === 'web' && createBrowserServices()) };
 
+// Screenshots turn the store off, to show the Paywall of a production build.
+const hasStore = Platform.OS !== 'web' || localStorage.getItem('fakeBillingMode') !== 'none';
+const billing = hasStore ? createFakeBilling(services.secureStore) : null;
+
 // In a browser, platform sign-in returns to a popup, which only hands the result to the window that opened it.
 const isSignInPopup = maybeCompleteAuthSession().type === 'success';
-if (!isSignInPopup) registerApp({ ...services, billing: createFakeBilling(services.secureStore) });
+if (!isSignInPopup) registerApp({ ...services, billing });

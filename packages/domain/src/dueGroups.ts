@@ -25,10 +25,14 @@ export function listHorseNames(items: GroupableItem[]): string[] {
   return [...new Map(items.map((item) => [item.horseId, item.horseName])).values()];
 }
 
+/** "Farrier" or "3 vaccines". */
+export function getCareTitle(items: GroupableItem[]): string {
+  const titles = [...new Set(items.map(getDueTitle))];
+  return titles.length > 1 ? formatCount(titles.length, 'vaccine') : titles.join();
+}
+
 /** "Farrier · Juniper", "Farrier · 5 horses" or "3 vaccines · Juniper". */
 export function getGroupTitle(items: GroupableItem[]): string {
-  const titles = [...new Set(items.map(getDueTitle))];
   const horseNames = listHorseNames(items);
-  const care = titles.length === 1 ? titles[0] : formatCount(titles.length, 'vaccine');
-  return `${care} · ${horseNames.length === 1 ? horseNames[0] : formatCount(horseNames.length, 'horse')}`;
+  return `${getCareTitle(items)} · ${horseNames.length === 1 ? horseNames[0] : formatCount(horseNames.length, 'horse')}`;
 }

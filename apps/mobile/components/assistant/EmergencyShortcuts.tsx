@@ -4,17 +4,17 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { ROUTES } from '@/constants/routes';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useVetContact } from '@/hooks/useVetContact';
 
 /** Stays in the assistant's header in every state. With large text, only the icons leave room for the chat. */
 export function EmergencyShortcuts(): ReactElement {
   const { query, vets, contactVet } = useVetContact();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const [vet] = vets;
   const buttonProps = {
     variant: 'emergency',
-    shape: isCramped ? 'circle' : 'pill',
+    shape: isNarrowLayout ? 'circle' : 'pill',
     style: { flexGrow: 1 },
   } as const;
   const isNumberMissing = !query.isLoading && !query.isError && !vet?.phone;

@@ -7,11 +7,11 @@ import { HeaderPanel } from '@/components/ui/HeaderPanel';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { ROUTES } from '@/constants/routes';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 /** Holds the Emergency Card's button, which below the form would need scrolling on a small phone. */
 export function AuthHero(): ReactElement {
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <HeaderPanel>
       <Row style={{ alignItems: 'flex-start', justifyContent: 'space-between' }}>
@@ -23,7 +23,7 @@ export function AuthHero(): ReactElement {
           onPress={() => router.navigate(ROUTES.emergency())}
           style={{ flexShrink: 1 }}
         />
-        <Icon name="horse" size={isCramped ? 48 : 104} color="accent" />
+        <Icon name="horse" size={isNarrowLayout ? 48 : 104} color="accent" />
       </Row>
       <Column>
         <AppText variant="display" color="onHeader" role="heading">

@@ -1,8 +1,7 @@
-import { type DueGroup, getGroupTitle, listHorseNames } from '@hoofnote/domain/dueGroups';
+import { type DueGroup, getCareTitle, getGroupTitle, listHorseNames } from '@hoofnote/domain/dueGroups';
 import { getDueStatus } from '@hoofnote/domain/dueStatus';
 import { formatDate } from '@hoofnote/domain/formatDates';
-import { getDueTitle } from '@hoofnote/domain/labels';
-import { formatCount, joinDetails } from '@hoofnote/domain/text';
+import { joinDetails } from '@hoofnote/domain/text';
 import { type ReactElement, useState } from 'react';
 
 import { IconTile } from '@/components/ui/IconTile';
@@ -20,12 +19,6 @@ function describeGroup(items: DueGroup<DueItem>['items']): string | null {
   return items.length > 1 && items[0].vaccineName
     ? items.map((item) => item.vaccineName).join(', ')
     : items[0].providerName;
-}
-
-/** The title without the horse: "Farrier" or "3 vaccines". */
-function getCareTitle(items: DueGroup<DueItem>['items']): string {
-  const titleCount = new Set(items.map(getDueTitle)).size;
-  return titleCount === 1 ? getDueTitle(items[0]) : formatCount(titleCount, 'vaccine');
 }
 
 interface DueGroupRowProps {

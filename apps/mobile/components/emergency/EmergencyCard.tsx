@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useEmergencyCard } from '@/hooks/useEmergencyCard';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { AccountContent } from './AccountContent';
 import { CallVetButton } from './CallVetButton';
@@ -35,7 +35,7 @@ export function EmergencyCard({ units, sectionId, canNavigate, onBack }: Emergen
     sectionId,
   );
   const scrollRef = useRef<ScrollView>(null);
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
 
   function showSection(id: string): void {
     selectSection(id);
@@ -46,7 +46,7 @@ export function EmergencyCard({ units, sectionId, canNavigate, onBack }: Emergen
     <>
       <ScreenHeader
         title="Emergency Card"
-        subtitle={isCramped ? undefined : 'Works without signal'}
+        subtitle={isNarrowLayout ? undefined : 'Works without signal'}
         gradient="emergency"
         onBack={onBack}
       >

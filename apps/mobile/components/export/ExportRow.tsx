@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useExportRow } from '@/hooks/useExportRow';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ExportReference } from '@/lib/export/exportFiles';
 import { getFileTitle } from '@/lib/files/filePaths';
@@ -21,7 +21,7 @@ interface ExportRowProps {
 /** A press shares the export, after downloading it if the phone has no copy. */
 export function ExportRow({ reference, subtitle, children }: ExportRowProps): ReactElement {
   const { colors } = useTheme();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const { share, isBusy, errorMessage } = useExportRow(reference);
   return (
     <>
@@ -29,7 +29,7 @@ export function ExportRow({ reference, subtitle, children }: ExportRowProps): Re
         title={getFileTitle(reference.fileName)}
         subtitle={subtitle}
         spokenDetails={errorMessage ?? 'Share'}
-        leading={!isCramped && <IconTile icon="file-table-outline" tone="violet" />}
+        leading={!isNarrowLayout && <IconTile icon="file-table-outline" tone="violet" />}
         trailing={
           isBusy ? (
             <ActivityIndicator color={colors.primary} aria-hidden />

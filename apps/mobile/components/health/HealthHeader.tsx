@@ -1,3 +1,4 @@
+import { getYear } from '@hoofnote/domain/ridePeriods';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -16,7 +17,7 @@ export function HealthHeader({ filter }: { filter: HealthFilter }): ReactElement
   const money = useMoney();
   const exportButton = useExportButton(filter);
   const { logHealthEvent } = useLogActions(filter.horseId);
-  const { data: yearCost } = useGetYearCostQuery(parseInt(useToday()));
+  const { data: yearCost } = useGetYearCostQuery(getYear(useToday()));
   return (
     <TabHeader
       title="Health"

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { EVENT_ICONS } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { createStyles } from '@/hooks/useTheme';
 
 export function EventTypeGrid({
@@ -19,7 +19,7 @@ export function EventTypeGrid({
   onChange: (type: EventType) => void;
 }): ReactElement {
   const styles = useStyles();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <View role="radiogroup" aria-label="Type" style={styles.grid}>
       {EVENT_TYPES.map((type) => {
@@ -31,10 +31,10 @@ export function EventTypeGrid({
             aria-checked={type === value}
             accessibilityLabel={EVENT_TYPE_LABELS[type]}
             onPress={() => onChange(type)}
-            style={[styles.tile, isCramped && styles.wideTile, type === value && styles.selected]}
+            style={[styles.tile, isNarrowLayout && styles.wideTile, type === value && styles.selected]}
           >
             <Icon name={EVENT_ICONS[type].icon} size={23} color={color} />
-            <AppText variant={isCramped ? 'badge' : 'tab'} color={color}>
+            <AppText variant={isNarrowLayout ? 'badge' : 'tab'} color={color}>
               {EVENT_TYPE_LABELS[type]}
             </AppText>
           </Touchable>

@@ -13,7 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useReminderPreview } from '@/hooks/useReminderPreview';
 import { useToday } from '@/hooks/useToday';
 import type { VisitCare } from '@/lib/forms/visit/visitPlan';
@@ -41,7 +41,7 @@ export function NextDueRow({
 }: NextDueRowProps): ReactElement {
   const { nextDueDate, vaccineName } = care;
   const today = useToday();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const reminder = useReminderPreview(nextDueDate);
   const [isPicking, setIsPicking] = useState(false);
 
@@ -63,7 +63,9 @@ export function NextDueRow({
   return (
     <Column gap="sm">
       <Row gap="md">
-        {!isCramped && <IconTile icon={nextDueDate ? 'bell-outline' : 'bell-off-outline'} tone="primary" />}
+        {!isNarrowLayout && (
+          <IconTile icon={nextDueDate ? 'bell-outline' : 'bell-off-outline'} tone="primary" />
+        )}
         <Touchable
           accessibilityLabel={title}
           accessibilityHint="Changes the date"

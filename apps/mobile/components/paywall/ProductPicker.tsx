@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Paywall } from '@/hooks/usePaywallScreen';
 import { createStyles } from '@/hooks/useTheme';
 import type { Product, ProductId } from '@/lib/services/billing';
@@ -27,7 +27,7 @@ function describeSaving(product: Product, products: Product[]): string | null {
 
 export function ProductPicker({ products, selectedProduct, selectProduct }: Paywall): ReactElement {
   const styles = useStyles();
-  const flexDirection = useIsCramped() ? 'column' : 'row';
+  const flexDirection = useIsNarrowLayout() ? 'column' : 'row';
   return (
     <View role="radiogroup" aria-label="Plan" style={{ flexDirection, gap: SPACING.sm }}>
       {products.map((product) => {

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Stack';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { StatsCard } from './StatsCard';
@@ -18,14 +18,14 @@ const SLICE_COLORS: ColorName[] = ['primary', 'accent', 'success', 'violet', 'co
 /** The legend is the chart's text alternative. */
 export function DisciplinesCard({ disciplines }: RideStats): ReactElement {
   const { colors } = useTheme();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const slices = listDisciplineShares(disciplines, SLICE_COLORS.length).map((share, index) => ({
     ...share,
     color: colors[SLICE_COLORS[index] as ColorName],
   }));
   return (
     <StatsCard title="Disciplines">
-      <View style={[styles.content, !isCramped && styles.sideBySide]}>
+      <View style={[styles.content, !isNarrowLayout && styles.sideBySide]}>
         <View aria-hidden style={styles.chart}>
           <PieChart
             donut
@@ -35,7 +35,7 @@ export function DisciplinesCard({ disciplines }: RideStats): ReactElement {
             innerCircleColor={colors.surfaceOpaque}
           />
         </View>
-        <Column fill={!isCramped} gap="sm">
+        <Column fill={!isNarrowLayout} gap="sm">
           {slices.map(({ name, rideCount, percentage, color }) => (
             <Row
               key={color}

@@ -6,12 +6,12 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { Figure, type FigureProps } from './Figure';
 
 export function SummaryTiles({ totals, streakWeekCount }: RideStats): ReactElement {
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const figures: FigureProps[] = [
     { label: 'Streak', value: `${streakWeekCount} wk`, spokenValue: formatCount(streakWeekCount, 'week') },
     { label: 'Avg duration', value: `${getAverageDuration(totals)} min` },
@@ -20,7 +20,7 @@ export function SummaryTiles({ totals, streakWeekCount }: RideStats): ReactEleme
   return (
     <Row wrap>
       {figures.map((figure) => (
-        <Card key={figure.label} style={[styles.tile, isCramped ? styles.narrowTile : styles.equalTile]}>
+        <Card key={figure.label} style={[styles.tile, isNarrowLayout ? styles.narrowTile : styles.equalTile]}>
           <Figure {...figure} />
         </Card>
       ))}

@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { ROUTES } from '@/constants/routes';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import type { RefusedWrite } from '@/lib/database/refusals';
@@ -44,7 +44,7 @@ function describeDiscard({ isNew, heldBackCount }: RefusedWrite): string {
 export function RefusedWriteCard({ write }: { write: RefusedWrite }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const { run, errorMessage } = useAction();
 
   async function discardWrite(): Promise<void> {
@@ -59,7 +59,7 @@ export function RefusedWriteCard({ write }: { write: RefusedWrite }): ReactEleme
   return (
     <Card>
       <Row gap="md">
-        {!isCramped && <IconTile {...getRefusedIcon(write)} />}
+        {!isNarrowLayout && <IconTile {...getRefusedIcon(write)} />}
         <Column fill gap="xs" style={{ alignItems: 'flex-start' }}>
           <AppText variant="section" role="heading">
             {getRefusedTitle(write, useToday())}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { Chip } from './Chip';
 import type { Option } from './option';
@@ -25,10 +25,10 @@ export function ChipGroup<Value>({
   columnCount,
   children,
 }: ChipGroupProps<Value>): ReactElement {
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const isMultiple = Array.isArray(selection);
   // A tenth of the row is left for the gaps, and the chips grow into the rest.
-  const basisPercent = columnCount && 90 / (isCramped ? columnCount - 1 : columnCount);
+  const basisPercent = columnCount && 90 / (isNarrowLayout ? columnCount - 1 : columnCount);
   return (
     <Row wrap role={isMultiple ? undefined : 'radiogroup'}>
       {options.map(({ value, label, spokenLabel }) => (

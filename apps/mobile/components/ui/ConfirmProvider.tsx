@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 
 import { type Confirmation, ConfirmContext } from '@/hooks/useConfirm';
+import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -11,6 +12,9 @@ type PendingConfirmation = Confirmation & { resolve: (isConfirmed: boolean) => v
 /** Asks in a bottom sheet, where a thumb reaches both answers. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
+  const isSignedIn = useIsSignedIn();
+  // The screen that asked has gone with the session.
+  if (pending && !isSignedIn) setPending(null);
   const confirm = useCallback(
     (confirmation: Confirmation) =>
       new Promise<boolean>((resolve) => setPending({ ...confirmation, resolve })),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -30,8 +30,8 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, titleColor, spokenDetails, leading, badge, trailing, children, onPress } = props;
-  const isCramped = useIsCramped();
-  const previewLineCount = isCramped ? 3 : 1;
+  const isNarrowLayout = useIsNarrowLayout();
+  const previewLineCount = isNarrowLayout ? 3 : 1;
   const content = (
     <>
       {leading}
@@ -49,10 +49,10 @@ export function ListRow(props: ListRowProps): ReactElement {
           </AppText>
         ) : null}
         {children}
-        {isCramped && badge}
+        {isNarrowLayout && badge}
       </Column>
-      {!isCramped && badge}
-      {trailing ?? (onPress && badge === undefined && !isCramped && <Icon name="chevron-right" />)}
+      {!isNarrowLayout && badge}
+      {trailing ?? (onPress && badge === undefined && !isNarrowLayout && <Icon name="chevron-right" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { HeaderPanel } from './HeaderPanel';
@@ -19,7 +19,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, overline, subtitle, actions, children }: TabHeaderProps): ReactElement {
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const lines = [
     overline && (
       <AppText key="overline" variant="overline" color="onHeaderVariant">
@@ -37,9 +37,9 @@ export function TabHeader({ title, overline, subtitle, actions, children }: TabH
     ),
   ].filter(Boolean);
   // When space is short, only the first line stands beside the actions, and the others get the full width.
-  const splitIndex = isCramped ? 1 : lines.length;
+  const splitIndex = isNarrowLayout ? 1 : lines.length;
   return (
-    <HeaderPanel style={isCramped && styles.cramped}>
+    <HeaderPanel style={isNarrowLayout && styles.narrow}>
       <Column>
         <Row style={styles.titleRow}>
           <Column style={styles.titles}>{lines.slice(0, splitIndex)}</Column>
@@ -53,7 +53,7 @@ export function TabHeader({ title, overline, subtitle, actions, children }: TabH
 }
 
 const styles = StyleSheet.create({
-  cramped: { padding: 14, gap: SPACING.md },
+  narrow: { padding: 14, gap: SPACING.md },
   titleRow: { flexWrap: 'wrap-reverse', justifyContent: 'space-between' },
   titles: { gap: 2, flexShrink: 1 },
 });

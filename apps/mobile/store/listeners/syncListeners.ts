@@ -34,9 +34,13 @@ export function addSyncListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: syncStatusChanged,
-    async effect({ payload: { phase } }, { dispatch }) {
-      if (phase === 'sessionExpired') await dispatch(expireSession());
+    async effect({ payload: { phase } }, { dispatch, getState, condition, extra }) {
       if (phase === 'accountDeleted') await dispatch(eraseAccount({ reason: 'accountDeleted' }));
+      if (phase !== 'sessionExpired') return;
+      // Sign in would replace an open form, which can still be saved on the phone.
+      const { account } = extra;
+      if (getState().draftCount > 0) await condition((_action, state) => state.draftCount === 0);
+      if (account && extra.account === account) await dispatch(expireSession());
     },
   });
 }

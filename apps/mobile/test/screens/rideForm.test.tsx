@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listRides } from '@/lib/database/rides';
+import { buildErrorResponse } from '@/test/fakes/responses';
 import { createPhone } from '@/test/phone';
 import { advanceTime, pickDate, press, renderApp, selectOption, typeText } from '@/test/renderApp';
 
@@ -107,4 +108,15 @@ test('recent disciplines come first, each in its latest spelling', async () => {
     'Polocrosse',
     'Flatwork',
   ]);
+});
+
+test('an expired session waits until the open form is saved', async () => {
+  const { services, database, setOnline, getPathname } = await openRideForm();
+  await rateRide(7);
+  services.fetch.mockImplementation(async () => buildErrorResponse(401, 'invalid_token'));
+  act(() => setOnline(true));
+  await advanceTime();
+  await press('Save ride');
+  expect((await listRides(database, {}))[0]?.rating).toBe(7);
+  expect(getPathname()).toBe('/sign-in');
 });

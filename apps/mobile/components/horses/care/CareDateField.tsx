@@ -13,7 +13,7 @@ import { EVENT_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
 import type { CareDatesControl } from '@/hooks/useCareDatesForm';
 import { useField } from '@/hooks/useField';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useToday } from '@/hooks/useToday';
 import type { CareDate } from '@/lib/forms/careDatesForm';
 
@@ -26,13 +26,13 @@ interface CareDateFieldProps {
 export function CareDateField({ control, entry, index }: CareDateFieldProps): ReactElement {
   const today = useToday();
   const { value, onChange, error } = useField(control, `entries.${index}.date`);
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const { icon, tone } = EVENT_ICONS[entry.type];
   const title = getEventTitle({ ...entry, eggsPerGram: null });
   const nextDueDate = value && suggestNextDueDate({ ...entry, date: value });
   return (
-    <Column gap="sm" style={!isCramped && styles.columns}>
-      <Row fill={!isCramped}>
+    <Column gap="sm" style={!isNarrowLayout && styles.columns}>
+      <Row fill={!isNarrowLayout}>
         <Icon name={icon} color={tone} />
         <Column fill>
           <AppText variant="row">{title}</AppText>
@@ -43,7 +43,7 @@ export function CareDateField({ control, entry, index }: CareDateFieldProps): Re
           )}
         </Column>
       </Row>
-      <Row style={[styles.date, !isCramped && styles.dateColumn]}>
+      <Row style={[styles.date, !isNarrowLayout && styles.dateColumn]}>
         <Column fill>
           <DateField
             label={title}

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useToday } from '@/hooks/useToday';
 
 import { CareIcon } from './CareIcon';
@@ -16,14 +16,14 @@ import { CARE_STYLES } from './careStyles';
 /** One state for each type of routine care. */
 export function CareSummary({ statuses }: { statuses: CareStatus[] }): ReactElement {
   const today = useToday();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
-    <Row gap={isCramped ? 'md' : 'xs'} wrap={isCramped} style={styles.summary}>
+    <Row gap={isNarrowLayout ? 'md' : 'xs'} wrap={isNarrowLayout} style={styles.summary}>
       {CARE_TYPES.map((type) => {
         const typeStatuses = statuses.filter((status) => status.type === type);
         const { label, tone } = CARE_STYLES[summarizeCareStates(typeStatuses, today)];
         return (
-          <Column key={type} accessible style={[styles.cell, { minWidth: isCramped ? '45%' : '22%' }]}>
+          <Column key={type} accessible style={[styles.cell, { minWidth: isNarrowLayout ? '45%' : '22%' }]}>
             <CareIcon type={type} tone={tone} />
             <AppText variant="label" style={styles.label}>
               {EVENT_TYPE_LABELS[type]}

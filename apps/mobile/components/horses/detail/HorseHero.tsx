@@ -16,7 +16,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { ROUTES } from '@/constants/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { goBack } from '@/hooks/goBack';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePlan } from '@/hooks/usePlan';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
@@ -38,7 +38,7 @@ export function HorseToolbar({
   const { colors } = useTheme();
   const height = useToolbarHeight();
   const statusBarHeight = useSafeAreaInsets().top;
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   const { isPro, openProFeature } = usePlan();
   const buttonProps = { variant: 'header', shape: 'circle', style: styles.button } as const;
   return (
@@ -65,7 +65,7 @@ export function HorseToolbar({
               {...buttonProps}
               shape="pill"
               icon="message-text-outline"
-              label={isCramped ? 'Ask' : 'Ask assistant'}
+              label={isNarrowLayout ? 'Ask' : 'Ask assistant'}
               isLocked={!isPro}
               onPress={() => openProFeature('assistant', ROUTES.assistant({ horseId: horse.id }))}
             />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { IconName } from '@/constants/icons';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -29,7 +29,7 @@ export function PickerField({
   ...field
 }: PickerFieldProps): ReactElement {
   const styles = useInputStyles();
-  const isCramped = useIsCramped();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Field {...field}>
       <Touchable
@@ -37,7 +37,7 @@ export function PickerField({
         onPress={onPress}
         style={[styles.box, styles.row, !!field.error && styles.invalid]}
       >
-        {icon ? <Icon name={icon} size={18} /> : !isCramped && leading}
+        {icon ? <Icon name={icon} size={18} /> : !isNarrowLayout && leading}
         <AppText variant="input" style={[styles.text, isPlaceholder && styles.placeholder]}>
           {text}
         </AppText>
