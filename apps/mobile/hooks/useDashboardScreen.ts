@@ -1,4 +1,4 @@
-import { isDueSoon } from '@hoofnote/domain/dueStatus';
+import { filterDueSoon } from '@hoofnote/domain/dueStatus';
 
 import type { DueItem } from '@/lib/database/dueItems';
 import { useGetLastSyncedAtQuery } from '@/store/queries/syncQueries';
@@ -48,7 +48,7 @@ export function useDashboardScreen(): Dashboard {
   const query = combineQueries(horses.query, dueQuery);
   const isLoading = query.isLoading || (!hasHorses && !hasSynced && isSyncing);
 
-  const soonItems = dueItems.filter((item) => isDueSoon(item.nextDueDate, today));
+  const soonItems = filterDueSoon(dueItems, today);
   const laterItems = dueItems.slice(soonItems.length);
   const overdueCount = soonItems.filter((item) => item.nextDueDate < today).length;
 

@@ -1,4 +1,4 @@
-import { isDueSoon } from '@hoofnote/domain/dueStatus';
+import { filterDueSoon } from '@hoofnote/domain/dueStatus';
 import type { EventType } from '@hoofnote/domain/records';
 import { useState } from 'react';
 
@@ -52,9 +52,8 @@ export function useHealthScreen(): HealthScreen {
     isFiltered: horseId !== null || filter.type !== null || isSearching,
     changeFilter: (changes) => setFilter({ ...filter, ...changes }),
     clearFilter: () => setFilter(NO_FILTER),
-    dueSoonItems: due.dueItems.filter(
-      (item) =>
-        !isSearching && (!filter.type || item.type === filter.type) && isDueSoon(item.nextDueDate, today),
+    dueSoonItems: filterDueSoon(due.dueItems, today).filter(
+      (item) => !isSearching && (!filter.type || item.type === filter.type),
     ),
     events,
     loadMore,

@@ -1,4 +1,4 @@
-import { getDueStatus, isDueSoon } from './dueStatus';
+import { filterDueSoon, getDueStatus } from './dueStatus';
 
 test.each([
   ['2027-04-13', 'overdue', '1 day overdue'],
@@ -11,10 +11,7 @@ test.each([
   expect(getDueStatus(dueDate, '2027-04-14')).toEqual({ urgency, label });
 });
 
-test.each([
-  ['2020-01-01', true],
-  ['2027-05-14', true],
-  ['2027-05-15', false],
-])('on 14 April, isDueSoon(%s) is %s', (dueDate, expected) => {
-  expect(isDueSoon(dueDate, '2027-04-14')).toBe(expected);
+test('Due Soon has the overdue items and the next 30 days', () => {
+  const items = ['2020-01-01', '2027-05-14', '2027-05-15'].map((nextDueDate) => ({ nextDueDate }));
+  expect(filterDueSoon(items, '2027-04-14')).toEqual(items.slice(0, 2));
 });

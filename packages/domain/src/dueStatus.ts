@@ -9,8 +9,12 @@ export interface DueStatus {
 }
 
 /** Overdue items are also due soon. */
-export function isDueSoon(dueDate: CalendarDate, today: CalendarDate): boolean {
-  return dueDate <= addCalendarDays(today, DUE_SOON_DAYS);
+export function filterDueSoon<Item extends { nextDueDate: CalendarDate }>(
+  items: Item[],
+  today: CalendarDate,
+): Item[] {
+  const lastDate = addCalendarDays(today, DUE_SOON_DAYS);
+  return items.filter((item) => item.nextDueDate <= lastDate);
 }
 
 /** "3 days", "6 weeks", "6 months" or "1 year". Whole weeks are exact; months and years are rounded. */

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { memoizeRow } from '@/components/ui/memoizeRow';
 import { EVENT_ICONS } from '@/constants/icons';
 import { useToday } from '@/hooks/useToday';
 import type { DueItem } from '@/lib/database/dueItems';
@@ -26,7 +27,10 @@ interface DueGroupRowProps {
   isHorseHidden: boolean;
 }
 
-export function DueGroupRow({ group: { items }, isHorseHidden }: DueGroupRowProps): ReactElement {
+export const DueGroupRow = memoizeRow(function DueGroupRow({
+  group: { items },
+  isHorseHidden,
+}: DueGroupRowProps): ReactElement {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const { type, nextDueDate } = items[0];
@@ -50,4 +54,4 @@ export function DueGroupRow({ group: { items }, isHorseHidden }: DueGroupRowProp
       {isOpen && <DueSheet items={items} onClose={() => setIsOpen(false)} />}
     </>
   );
-}
+});

@@ -4,12 +4,13 @@ import { getEventTitle } from '@hoofnote/domain/labels';
 import { joinDetails } from '@hoofnote/domain/text';
 import { formatWeight } from '@hoofnote/domain/units';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BackupBadge } from '@/components/sync/BackupBadge';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { memoizeRow } from '@/components/ui/memoizeRow';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { EVENT_ICONS } from '@/constants/icons';
 import { ROUTES } from '@/constants/routes';
@@ -23,7 +24,7 @@ interface HealthEventRowProps {
   isHorseHidden?: boolean;
 }
 
-export const HealthEventRow = memo(function HealthEventRow({
+export const HealthEventRow = memoizeRow(function HealthEventRow({
   event,
   isHorseHidden,
 }: HealthEventRowProps): ReactElement {

@@ -2,7 +2,7 @@ import { toCalendarDate } from '@hoofnote/domain/calendar';
 import { formatDuration, formatRelativeDate } from '@hoofnote/domain/formatDates';
 import { joinDetails } from '@hoofnote/domain/text';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HorseAvatar } from '@/components/horses/HorseAvatar';
@@ -10,6 +10,7 @@ import { BackupBadge } from '@/components/sync/BackupBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
+import { memoizeRow } from '@/components/ui/memoizeRow';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { ROUTES } from '@/constants/routes';
 import { RADII } from '@/constants/theme';
@@ -17,7 +18,7 @@ import { createStyles } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 import type { RideItem } from '@/lib/database/rides';
 
-export const RideRow = memo(function RideRow({
+export const RideRow = memoizeRow(function RideRow({
   ride,
   isHorseHidden,
 }: {
